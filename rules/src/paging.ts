@@ -1,0 +1,1 @@
+export type Paged<Item> = { items: Item[]; nextCursor: string | null };
