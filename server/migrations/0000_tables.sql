@@ -1,0 +1,243 @@
+CREATE TYPE "public"."stage" AS ENUM('senior_care', 'end_of_life', 'grieving', 'remembrance');--> statement-breakpoint
+CREATE TYPE "public"."day_status" AS ENUM('good', 'monitor', 'difficult');--> statement-breakpoint
+CREATE TYPE "public"."memory_kind" AS ENUM('photo', 'text');--> statement-breakpoint
+CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
+CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
+CREATE TABLE "emailed_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text,
+	"bio" text,
+	"stage" "stage" DEFAULT 'senior_care' NOT NULL,
+	"conditions" text[] DEFAULT '{}' NOT NULL,
+	"discoverable" boolean DEFAULT false NOT NULL,
+	"is_expert" boolean DEFAULT false NOT NULL,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"rev" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"last_used_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "allowance_uses" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "allowance_uses_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"subject" text NOT NULL,
+	"expires_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assessments" (
+	"pet_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"scores" jsonb,
+	"total" integer,
+	"day_status" "day_status",
+	"note" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "assessments_pet_id_day_pk" PRIMARY KEY("pet_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "memories" (
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" "memory_kind",
+	"photo_key" uuid,
+	"caption" text,
+	"taken_on" date,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "memories_pet_id_id_pk" PRIMARY KEY("pet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "milestones" (
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text,
+	"date" date,
+	"yearly_reminder" boolean,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "milestones_pet_id_id_pk" PRIMARY KEY("pet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tributes" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"body" text,
+	"cover_key" uuid,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "tributes_user_id_pet_id_pk" PRIMARY KEY("user_id","pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "passings" (
+	"pet_id" uuid NOT NULL,
+	"passed_on" date,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "passings_pet_id_pk" PRIMARY KEY("pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pets" (
+	"pet_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"species" text NOT NULL,
+	"breed" text,
+	"birth_date" date,
+	"conditions" text[] NOT NULL,
+	"photo_key" uuid,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "pets_pet_id_pk" PRIMARY KEY("pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_progress" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"done" boolean,
+	"note" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "checklist_progress_user_id_pet_id_item_id_pk" PRIMARY KEY("user_id","pet_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pins" (
+	"user_id" uuid NOT NULL,
+	"target_type" "pin_target" NOT NULL,
+	"target_id" text NOT NULL,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "pins_user_id_target_type_target_id_pk" PRIMARY KEY("user_id","target_type","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid,
+	"title" text,
+	"due_at" timestamp(3) with time zone,
+	"remind" boolean,
+	"done" boolean,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "tasks_id_pk" PRIMARY KEY("id")
+);
+--> statement-breakpoint
+CREATE TABLE "preferences" (
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"enabled" boolean,
+	"value" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "preferences_user_id_name_pk" PRIMARY KEY("user_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "stream_members" (
+	"member_id" uuid NOT NULL,
+	"stream_id" uuid NOT NULL,
+	"role" "stream_role" NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	CONSTRAINT "stream_members_member_id_stream_id_pk" PRIMARY KEY("member_id","stream_id")
+);
+--> statement-breakpoint
+CREATE TABLE "streams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"ended_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sync_epoch" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"restored_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assessments" ADD CONSTRAINT "assessments_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memories" ADD CONSTRAINT "memories_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tributes" ADD CONSTRAINT "tributes_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passings" ADD CONSTRAINT "passings_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pets" ADD CONSTRAINT "pets_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_progress" ADD CONSTRAINT "checklist_progress_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pins" ADD CONSTRAINT "pins_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_stream_id_streams_id_fk" FOREIGN KEY ("stream_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject","name","expires_at");--> statement-breakpoint
+CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "memories_rev" ON "memories" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "milestones_rev" ON "milestones" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "checklist_progress_rev" ON "checklist_progress" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "pins_rev" ON "pins" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "tasks_rev" ON "tasks" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "stream_members_stream" ON "stream_members" USING btree ("stream_id");

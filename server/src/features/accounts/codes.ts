@@ -1,0 +1,76 @@
+import { CODE_MINUTES } from '@sunpatch/rules/accounts/signIn';
+import { Refusal } from '@sunpatch/rules/refusals';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { createHmac, randomInt } from 'node:crypto';
+
+import { NOW } from '../../db/columns';
+import type { ServerParts } from '../../parts';
+import { refundAllowances, spendAllowance } from '../allowances/spend';
+import type { Allowance } from '../allowances/spend';
+import { emailedCodes } from './tables';
+
+const MOST_TRIES = 5;
+
+const refusal = (wait: string): string =>
+  `We’ve sent several codes already. You can ask for another in ${wait}.`;
+const HOURLY: Allowance = { name: 'code_hourly', most: 5, hours: 1, refusal };
+const DAILY: Allowance = { name: 'code_daily', most: 15, hours: 24, refusal };
+const PER_CLIENT: Allowance = { name: 'code_client', most: 100, hours: 1, refusal };
+
+function keyedHash({ settings }: ServerParts, text: string): string {
+  return createHmac('sha256', settings.AUTH_SECRET).update(text).digest('hex');
+}
+
+function wrongCode(message: string): Refusal {
+  return new Refusal('wrong_code', message, { fields: { code: message } });
+}
+
+export async function sendCode(parts: ServerParts, email: string, client: string): Promise<void> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const emailHash = keyedHash(parts, email);
+  const fresh = {
+    codeHash: keyedHash(parts, `${email} ${code}`),
+    tries: 0,
+    expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
+  };
+
+  const uses = await parts.db.transaction(async (tx) => {
+    const spent = [
+      await spendAllowance(tx, PER_CLIENT, keyedHash(parts, client)),
+      await spendAllowance(tx, DAILY, emailHash),
+      await spendAllowance(tx, HOURLY, emailHash),
+    ];
+    await tx
+      .insert(emailedCodes)
+      .values({ emailHash, ...fresh })
+      .onConflictDoUpdate({ target: emailedCodes.emailHash, set: fresh });
+    return spent;
+  });
+
+  try {
+    await parts.mailer.send({
+      to: email,
+      subject: 'Your Sunpatch code',
+      text: `Your Sunpatch code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. Please don’t share it with anyone. If you didn’t ask for it, you can ignore this email.\n`,
+    });
+  } catch (error) {
+    await refundAllowances(parts.db, uses);
+    throw error;
+  }
+}
+
+/** Uses up the code, or refuses. Each step is one statement, so parallel guesses all count. */
+export async function redeemCode(parts: ServerParts, email: string, code: string): Promise<void> {
+  const ofAddress = eq(emailedCodes.emailHash, keyedHash(parts, email));
+  const tried = await parts.db
+    .update(emailedCodes)
+    .set({ tries: sql`${emailedCodes.tries} + 1` })
+    .where(and(ofAddress, gt(emailedCodes.expiresAt, NOW), lt(emailedCodes.tries, MOST_TRIES)));
+  if (tried.rowCount === 0) throw wrongCode('That code has expired. Please ask for a new one.');
+
+  const used = await parts.db
+    .delete(emailedCodes)
+    .where(and(ofAddress, eq(emailedCodes.codeHash, keyedHash(parts, `${email} ${code}`))));
+  if (used.rowCount === 0)
+    throw wrongCode('That code doesn’t match. Please check the newest email.');
+}

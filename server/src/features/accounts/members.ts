@@ -1,0 +1,39 @@
+import type { Profile } from '@sunpatch/rules/accounts/profile';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+
+import type { Database, Queries } from '../../db/connect';
+import { takeTurn } from '../../db/locks';
+import { readEpoch } from '../sync/epoch';
+import { openStream } from '../sync/streams';
+import { streams } from '../sync/tables';
+import { profiles } from './tables';
+
+type Previous = { memberId: string; epoch: string };
+
+// An account made after the last backup is missing from a restored server. Under its old id,
+// its devices can send everything back.
+async function chooseId(tx: Queries, previous?: Previous): Promise<string> {
+  if (!previous) return randomUUID();
+  const epoch = await readEpoch(tx);
+  const wasRestored = epoch.restoredAt !== null && epoch.id !== previous.epoch;
+  const isFree = (await tx.$count(streams, eq(streams.id, previous.memberId))) === 0;
+  return wasRestored && isFree ? previous.memberId : randomUUID();
+}
+
+export function findOrCreateMember(
+  db: Database,
+  email: string,
+  previous?: Previous,
+): Promise<Profile> {
+  return db.transaction(async (tx) => {
+    await takeTurn(tx, `member:${email}`);
+    const [known] = await tx.select().from(profiles).where(eq(profiles.email, email));
+    if (known) return known;
+
+    const id = await chooseId(tx, previous);
+    const [created] = await tx.insert(profiles).values({ id, email }).returning();
+    await openStream(tx, id, id);
+    return created!;
+  });
+}

@@ -1,0 +1,52 @@
+import { profileChangeSchema } from '@sunpatch/rules/accounts/profile';
+import { codeAnswerSchema, codeRequestSchema } from '@sunpatch/rules/accounts/signIn';
+import type { SignedIn } from '@sunpatch/rules/accounts/signIn';
+import { eq } from 'drizzle-orm';
+
+import { clientAddress } from '../../http/clientAddress';
+import type { Routes } from '../../http/context';
+import { readBody } from '../../http/input';
+import type { ServerParts } from '../../parts';
+import { redeemCode, sendCode } from './codes';
+import { findOrCreateMember } from './members';
+import { beginSession } from './sessions';
+import { profiles, sessions } from './tables';
+
+export function signInRoutes(app: Routes, parts: ServerParts): void {
+  app.post('/auth/code', async (c) => {
+    const { email } = await readBody(c, codeRequestSchema);
+    await sendCode(parts, email, clientAddress(c, parts.settings.TRUSTED_PROXIES));
+    return c.body(null, 204);
+  });
+
+  app.post('/auth/verify', async (c) => {
+    const { email, code, previous } = await readBody(c, codeAnswerSchema);
+    await redeemCode(parts, email, code);
+    const profile = await findOrCreateMember(parts.db, email, previous);
+    return c.json({ token: await beginSession(parts.db, profile.id), profile } satisfies SignedIn);
+  });
+}
+
+export function accountRoutes(app: Routes, { db, events }: ServerParts): void {
+  app.post('/auth/sign-out', async (c) => {
+    const tokenHash = c.get('tokenHash');
+    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    events.emit('sessionEnded', c.get('member').id, tokenHash);
+    return c.body(null, 204);
+  });
+
+  app.get('/me', (c) => c.json(c.get('member')));
+
+  app.patch('/me', async (c) => {
+    const member = c.get('member');
+    const change = await readBody(c, profileChangeSchema);
+    if (Object.keys(change).length === 0) return c.json(member);
+    const [profile] = await db
+      .update(profiles)
+      .set(change)
+      .where(eq(profiles.id, member.id))
+      .returning();
+    events.emit('memberChanged', member.id);
+    return c.json(profile);
+  });
+}

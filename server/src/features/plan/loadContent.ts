@@ -1,0 +1,3 @@
+import type { Database } from '../../db/connect';
+
+export async function loadContent(_db: Database): Promise<void> {}

@@ -1,0 +1,25 @@
+import PgBoss from 'pg-boss';
+
+import type { Feature } from './features/feature';
+import type { ServerParts } from './parts';
+
+/** Schedules every feature's recurring jobs. Each run happens on one instance. */
+export async function startJobs(
+  parts: ServerParts,
+  features: Feature[],
+): Promise<{ stop: () => Promise<void> }> {
+  const { settings, log } = parts;
+  const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 2 });
+  boss.on('error', (fault) => log.warn({ fault }, 'job queue fault'));
+  await boss.start();
+
+  for (const { name, cron, run } of features.flatMap(({ jobs }) => jobs ?? [])) {
+    await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+    await boss.schedule(name, cron);
+    // The queue would store a thrown error's text, so a failure is logged and left to the next run.
+    await boss.work(name, () =>
+      run(parts).catch((fault) => log.error({ fault, job: name }, 'job failed')),
+    );
+  }
+  return { stop: () => boss.stop({ timeout: 10_000 }) };
+}
