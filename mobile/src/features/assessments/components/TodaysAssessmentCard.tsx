@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { eachDay, lastDays } from '@sunpatch/rules/days';
+import type { Day } from '@sunpatch/rules/days';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/common/ActionButton';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import type { HeldPet } from '@/features/pets';
+import { OtherVersions } from '@/features/syncStatus';
+import { useToday } from '@/hooks/useClock';
+import { useFormats } from '@/hooks/useFormats';
+import { useRecords } from '@/sync';
+
+import { DayCell } from './DayCell';
+import { DayTotal, LowScoreCallout } from './DayOutcome';
+import { WeekRow } from './WeekRow';
+
+export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const week = lastDays(7, today);
+  const { records } = useRecords('assessment', { petId: pet.id, ...week });
+  const entries = new Map(records.map((entry) => [entry.day, entry]));
+  const entry = entries.get(today);
+  const named = formats.day(today, 'weekdayAndDay');
+
+  const log = (day: Day): void => navigation.navigate('Assessment', { petId: pet.id, day });
+  const open = (day: Day): void =>
+    entries.has(day) ? navigation.navigate('Calendar', { day }) : log(day);
+
+  return (
+    <>
+      <Card
+        tone="blue"
+        testID="todays-assessment"
+        title={t(entry ? 'today.logged' : 'today.ask', { name: pet.name })}
+      >
+        <Copy variant="quiet">{entry ? named : t('today.notLoggedYet', { day: named })}</Copy>
+        {entry && <DayTotal entry={entry} />}
+        <WeekRow days={eachDay(week)}>
+          {(day) => (
+            <DayCell
+              day={day}
+              caption={formats.day(day, 'weekdayLetter')}
+              entry={entries.get(day)}
+              ringed={day === today}
+              onPress={open}
+            />
+          )}
+        </WeekRow>
+        {entry && <LowScoreCallout entry={entry} />}
+        <ActionButton
+          variant={entry ? 'outline' : 'primary'}
+          label={t(entry ? 'today.edit' : 'today.log')}
+          onPress={() => log(today)}
+        />
+      </Card>
+      {entry && <OtherVersions kind="assessment" record={entry} />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export const CommunityHubScreen = (): null => null;
+export const CommunitySettings = (): null => null;

@@ -1,0 +1,2 @@
+export const HelpScreen = (): null => null;
+export const SignedOutHelpScreen = (): null => null;

@@ -1,0 +1,3 @@
+import type { HeldPet } from '@/features/pets';
+
+export const RememberedToday = (_props: { pet: HeldPet }): null => null;

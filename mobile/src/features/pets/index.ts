@@ -1,0 +1,10 @@
+export { NoPetsYet } from './components/NoPetsYet';
+export { PetGone } from './components/PetGone';
+export { PetPortrait } from './components/PetPortrait';
+export { PetSwitch } from './components/PetSwitch';
+export { useChosenPet, usePet, usePets } from './hooks/usePets';
+export { usePetLine } from './hooks/usePetLine';
+export { PetEditorScreen } from './screens/PetEditorScreen';
+export { PetsScreen } from './screens/PetsScreen';
+export { selectPets } from './selectors';
+export type { HeldPet } from './selectors';

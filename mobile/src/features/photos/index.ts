@@ -1,0 +1,1 @@
+export const PhotoKeeper = (): null => null;

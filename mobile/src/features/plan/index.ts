@@ -1,0 +1,2 @@
+export const PlanScreen = (): null => null;
+export const PinnedCard = (): null => null;

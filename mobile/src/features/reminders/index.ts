@@ -1,0 +1,3 @@
+export const DueReminders = (): null => null;
+export const ReminderScheduler = (): null => null;
+export const ReminderSettings = (): null => null;

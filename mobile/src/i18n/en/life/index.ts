@@ -1,0 +1,3 @@
+import { pets } from './pets';
+
+export const lifeStrings = { pets };

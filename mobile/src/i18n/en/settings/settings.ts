@@ -1,0 +1,4 @@
+export const settings = {
+  profile: 'Your profile',
+  profileSaved: 'Your profile is saved.',
+};

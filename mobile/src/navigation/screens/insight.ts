@@ -1,0 +1,9 @@
+import { VetReportScreen } from '@/features/reports';
+import { TrendsScreen } from '@/features/trends';
+import type { ScreenTable } from '@/types/routes';
+import type { InsightRoutes } from '@/types/routes/insight';
+
+export const insightScreens: ScreenTable<InsightRoutes> = {
+  Trends: TrendsScreen,
+  VetReport: VetReportScreen,
+};

@@ -1,0 +1,7 @@
+import { PetEditorScreen } from '@/features/pets';
+import type { ScreenTable } from '@/types/routes';
+import type { LifeRoutes } from '@/types/routes/life';
+
+export const lifeScreens: ScreenTable<LifeRoutes> = {
+  PetEditor: PetEditorScreen,
+};

@@ -1,0 +1,27 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FaultBoundary } from '@/components/common/FaultBoundary';
+import { ConfirmProvider } from '@/components/modal/Confirm';
+import { OverlayHost } from '@/components/modal/Overlay';
+import { ToastProvider } from '@/components/modal/ToastProvider';
+import { palette } from '@/constants/palette';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+/** Screens, sheets, dialogs and toasts. Made afresh for each member, so that none carries over. */
+export function Surfaces({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ToastProvider>
+      <FaultBoundary>
+        <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
+          <OverlayHost>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </OverlayHost>
+        </NavigationContainer>
+      </FaultBoundary>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,27 @@
+export type LocalReminder = {
+  id: string;
+  /** An ISO instant in the future. */
+  at: string;
+  title: string;
+  body: string;
+  /** Names what a tap should open. */
+  link: string;
+};
+
+export type ReceivedPush = { link: string; tapped: boolean };
+
+/** How reminders leave the app. With none handed in, they show in the app alone. */
+export interface PushGateway {
+  /**
+   * Finds out whether notifications are allowed, asking the member only if `ask` is set. If they
+   * are, it passes this device's token to `saveToken`, which calls `POST /devices`.
+   */
+  register(options: {
+    ask: boolean;
+    saveToken: (device: { token: string; platform: string }) => Promise<void>;
+  }): Promise<'granted' | 'refused' | 'unasked'>;
+  /** Returns a function that stops listening. */
+  onReceive(listener: (push: ReceivedPush) => void): () => void;
+  /** Replaces everything that was scheduled. */
+  scheduleLocal(reminders: LocalReminder[]): Promise<void>;
+}

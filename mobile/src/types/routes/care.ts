@@ -1,0 +1,1 @@
+export type CareRoutes = Record<never, never>;

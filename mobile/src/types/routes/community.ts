@@ -1,0 +1,3 @@
+export type CommunityTabParams = { type?: 'memorial' } | undefined;
+
+export type CommunityRoutes = Record<never, never>;

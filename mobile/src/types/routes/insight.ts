@@ -1,0 +1,4 @@
+export type InsightRoutes = {
+  Trends: { petId: string };
+  VetReport: { petId: string };
+};

@@ -1,0 +1,3 @@
+export type LifeRoutes = {
+  PetEditor: { petId?: string } | undefined;
+};
