@@ -1,0 +1,3 @@
+import type { PhotoShelf } from '@/services/device/photoShelf';
+
+export const browserPhotoShelf: PhotoShelf = { erase: async () => {} };

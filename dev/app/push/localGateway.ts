@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/services/push/PushGateway';
+
+export function createLocalGateway(): PushGateway | undefined {
+  return undefined;
+}
