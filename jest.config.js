@@ -1,0 +1,36 @@
+const UNBUILT = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'victory',
+  'color',
+  '@shopify/flash-list',
+  'p-limit',
+  'yocto-queue',
+  'csv-stringify',
+];
+
+export default {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/mobile'],
+    setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    testMatch: ['**/*.test.ts?(x)'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
+  })),
+};

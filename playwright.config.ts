@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'flows', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
+});
