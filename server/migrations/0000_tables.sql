@@ -200,6 +200,10 @@ CREATE TABLE "preferences" (
 	CONSTRAINT "preferences_user_id_name_pk" PRIMARY KEY("user_id","name")
 );
 --> statement-breakpoint
+CREATE TABLE "applied_removals" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stream_members" (
 	"member_id" uuid NOT NULL,
 	"stream_id" uuid NOT NULL,

@@ -10,7 +10,7 @@ import type { Settings } from './settings';
 
 /** Migrates the database and connects to what the server rests on. */
 export async function openParts(settings: Settings, log: Logger): Promise<ServerParts> {
-  const media = openMediaStore(settings);
+  const media = await openMediaStore(settings);
   await migrateDatabase(settings.DATABASE_URL);
   const db = connectDatabase(settings, log);
   return {
