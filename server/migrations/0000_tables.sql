@@ -105,6 +105,30 @@ CREATE TABLE "tributes" (
 	CONSTRAINT "tributes_user_id_pet_id_pk" PRIMARY KEY("user_id","pet_id")
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_a" uuid,
+	"member_b" uuid,
+	"opened_by_a" boolean DEFAULT false NOT NULL,
+	"opened_by_b" boolean DEFAULT false NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "conversations_pair_order" CHECK ("conversations"."member_a" < "conversations"."member_b")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid,
+	"recipient_id" uuid,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	"mailed_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "passings" (
 	"pet_id" uuid NOT NULL,
 	"passed_on" date,
@@ -223,11 +247,22 @@ CREATE TABLE "sync_epoch" (
 	"restored_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memories" ADD CONSTRAINT "memories_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tributes" ADD CONSTRAINT "tributes_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_a_profiles_id_fk" FOREIGN KEY ("member_a") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_b_profiles_id_fk" FOREIGN KEY ("member_b") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_id_profiles_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passings" ADD CONSTRAINT "passings_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_progress" ADD CONSTRAINT "checklist_progress_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +276,12 @@ CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject"
 CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint
 CREATE INDEX "memories_rev" ON "memories" USING btree ("pet_id","rev");--> statement-breakpoint
 CREATE INDEX "milestones_rev" ON "milestones" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("member_a","member_b");--> statement-breakpoint
+CREATE INDEX "conversations_member_b" ON "conversations" USING btree ("member_b");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_recipient" ON "messages" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("recipient_id","conversation_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "checklist_progress_rev" ON "checklist_progress" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "pins_rev" ON "pins" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "tasks_rev" ON "tasks" USING btree ("user_id","rev");--> statement-breakpoint

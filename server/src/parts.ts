@@ -1,3 +1,4 @@
+import type { ReadMark } from '@sunpatch/rules/messages/message';
 import type { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 
@@ -13,6 +14,9 @@ export type ServerEvents = {
   memberChanged: [memberId: string];
   /** With no token hash, every session of the member ended. */
   sessionEnded: [memberId: string, tokenHash?: string];
+  /** Something that these members' conversations already showed was hidden, erased or blocked. */
+  conversationsChanged: [memberIds: (string | null)[]];
+  messagesRead: [memberIds: (string | null)[], mark: ReadMark];
 };
 
 /** Everything that routes and jobs are handed. */

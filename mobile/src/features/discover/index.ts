@@ -1,1 +1,2 @@
 export const DiscoverySettings = (): null => null;
+export const DiscoverScreen = (): null => null;

@@ -1,1 +1,5 @@
-export type MessagesRoutes = Record<never, never>;
+export type MessagesRoutes = {
+  /** Given a member, it opens the conversation with them, starting one if there is none. */
+  Conversation: { conversationId: string } | { memberId: string };
+  Discover: undefined;
+};

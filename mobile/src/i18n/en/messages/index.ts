@@ -1,1 +1,3 @@
-export const messagesStrings = {};
+import { composer } from './messages';
+
+export const messagesStrings = { composer };
