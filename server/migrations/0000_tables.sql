@@ -1,5 +1,7 @@
 CREATE TYPE "public"."stage" AS ENUM('senior_care', 'end_of_life', 'grieving', 'remembrance');--> statement-breakpoint
 CREATE TYPE "public"."day_status" AS ENUM('good', 'monitor', 'difficult');--> statement-breakpoint
+CREATE TYPE "public"."enjoyment" AS ENUM('still_enjoys', 'sometimes', 'no_longer');--> statement-breakpoint
+CREATE TYPE "public"."watched_days" AS ENUM('difficult', 'not_good', 'pain', 'appetite', 'mobility');--> statement-breakpoint
 CREATE TYPE "public"."memory_kind" AS ENUM('photo', 'text');--> statement-breakpoint
 CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
 CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
@@ -55,6 +57,87 @@ CREATE TABLE "assessments" (
 	"writer_id" uuid,
 	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "assessments_pet_id_day_pk" PRIMARY KEY("pet_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "favourite_marks" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"favourite_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"enjoyment" "enjoyment",
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "favourite_marks_user_id_pet_id_favourite_id_day_pk" PRIMARY KEY("user_id","pet_id","favourite_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"text" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "favourites_user_id_pet_id_id_pk" PRIMARY KEY("user_id","pet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_notices" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"sign_id" uuid NOT NULL,
+	"seen_on" date,
+	"threshold" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "sign_notices_user_id_pet_id_sign_id_pk" PRIMARY KEY("user_id","pet_id","sign_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signs" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"text" text,
+	"watches" "watched_days",
+	"days" integer,
+	"within" integer,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "signs_user_id_pet_id_id_pk" PRIMARY KEY("user_id","pet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "vet_questions" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"text" text,
+	"asked" boolean,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "vet_questions_user_id_pet_id_id_pk" PRIMARY KEY("user_id","pet_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "memories" (
@@ -255,6 +338,11 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_marks" ADD CONSTRAINT "favourite_marks_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_notices" ADD CONSTRAINT "sign_notices_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signs" ADD CONSTRAINT "signs_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vet_questions" ADD CONSTRAINT "vet_questions_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memories" ADD CONSTRAINT "memories_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tributes" ADD CONSTRAINT "tributes_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +362,11 @@ ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_stream_id_streams_id
 CREATE INDEX "sessions_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject","name","expires_at");--> statement-breakpoint
 CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "favourite_marks_rev" ON "favourite_marks" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "favourites_rev" ON "favourites" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "sign_notices_rev" ON "sign_notices" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "signs_rev" ON "signs" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "vet_questions_rev" ON "vet_questions" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "memories_rev" ON "memories" USING btree ("pet_id","rev");--> statement-breakpoint
 CREATE INDEX "milestones_rev" ON "milestones" USING btree ("pet_id","rev");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("member_a","member_b");--> statement-breakpoint

@@ -1,3 +1,8 @@
-import type { HeldPet } from '@/features/pets';
-
-export const SignReachedCard = (_props: { pet: HeldPet }): null => null;
+export { SignReachedCard } from './components/SignReachedCard';
+export { VetQuestionsCard } from './components/VetQuestionsCard';
+export { useFavourites } from './hooks/useFavourites';
+export type { Favourite } from './hooks/useFavourites';
+export { useJottings } from './hooks/useJottings';
+export { SignEditorScreen } from './screens/SignEditorScreen';
+export { WhatMattersScreen } from './screens/WhatMattersScreen';
+export { describeThreshold } from './wording';

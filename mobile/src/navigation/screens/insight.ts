@@ -1,3 +1,6 @@
+import { SignEditorScreen, WhatMattersScreen } from '@/features/decisions';
+import { KeepsakeScreen } from '@/features/keepsake';
+import { OurPlanScreen } from '@/features/ourPlan';
 import { VetReportScreen } from '@/features/reports';
 import { TrendsScreen } from '@/features/trends';
 import type { ScreenTable } from '@/types/routes';
@@ -6,4 +9,8 @@ import type { InsightRoutes } from '@/types/routes/insight';
 export const insightScreens: ScreenTable<InsightRoutes> = {
   Trends: TrendsScreen,
   VetReport: VetReportScreen,
+  WhatMatters: WhatMattersScreen,
+  SignEditor: SignEditorScreen,
+  OurPlan: OurPlanScreen,
+  Keepsake: KeepsakeScreen,
 };

@@ -1,4 +1,9 @@
 export type InsightRoutes = {
   Trends: { petId: string };
   VetReport: { petId: string };
+  WhatMatters: { petId: string };
+  /** Without `signId`, a new sign. */
+  SignEditor: { petId: string; signId?: string };
+  OurPlan: { petId: string };
+  Keepsake: { petId: string };
 };

@@ -1,0 +1,1 @@
+export { KeepsakeScreen } from './screens/KeepsakeScreen';

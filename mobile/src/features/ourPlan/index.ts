@@ -1,0 +1,1 @@
+export { OurPlanScreen } from './screens/OurPlanScreen';

@@ -1,0 +1,1 @@
+export const ourPlan = { title: 'Our plan' };
