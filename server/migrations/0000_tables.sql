@@ -1,8 +1,13 @@
 CREATE TYPE "public"."stage" AS ENUM('senior_care', 'end_of_life', 'grieving', 'remembrance');--> statement-breakpoint
 CREATE TYPE "public"."day_status" AS ENUM('good', 'monitor', 'difficult');--> statement-breakpoint
+CREATE TYPE "public"."post_type" AS ENUM('experience', 'helping', 'expert_tip', 'memorial');--> statement-breakpoint
+CREATE TYPE "public"."reaction_kind" AS ENUM('thank_you', 'me_too');--> statement-breakpoint
 CREATE TYPE "public"."enjoyment" AS ENUM('still_enjoys', 'sometimes', 'no_longer');--> statement-breakpoint
 CREATE TYPE "public"."watched_days" AS ENUM('difficult', 'not_good', 'pain', 'appetite', 'mobility');--> statement-breakpoint
 CREATE TYPE "public"."memory_kind" AS ENUM('photo', 'text');--> statement-breakpoint
+CREATE TYPE "public"."moderator_action" AS ENUM('hide', 'dismiss', 'suspend');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
+CREATE TYPE "public"."report_target" AS ENUM('post', 'comment', 'message', 'profile');--> statement-breakpoint
 CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
 CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
 CREATE TABLE "emailed_codes" (
@@ -57,6 +62,40 @@ CREATE TABLE "assessments" (
 	"writer_id" uuid,
 	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "assessments_pet_id_day_pk" PRIMARY KEY("pet_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid,
+	"type" "post_type" NOT NULL,
+	"condition" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"pet_id" uuid,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"thank_count" integer DEFAULT 0 NOT NULL,
+	"metoo_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"words" "tsvector" GENERATED ALWAYS AS (to_tsvector('english', translate(regexp_replace(normalize(title || ' ' || body, NFKD), '[\u0300-\u036f]', '', 'g'), '/.<>-’', '      '))) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "reaction_kind" NOT NULL,
+	CONSTRAINT "reactions_post_id_user_id_kind_pk" PRIMARY KEY("post_id","user_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "favourite_marks" (
@@ -212,6 +251,40 @@ CREATE TABLE "messages" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moderator_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"action" "moderator_action" NOT NULL,
+	"moderator_id" uuid,
+	"report_id" uuid,
+	"target_type" "report_target" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"subject_id" uuid,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"undone_at" timestamp(3) with time zone,
+	"undone_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" "report_target" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"subject_id" uuid,
+	"category" text NOT NULL,
+	"reason" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"status" "report_status" DEFAULT 'open' NOT NULL,
+	"closed_by" uuid,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "passings" (
 	"pet_id" uuid NOT NULL,
 	"passed_on" date,
@@ -338,6 +411,11 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_marks" ADD CONSTRAINT "favourite_marks_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_notices" ADD CONSTRAINT "sign_notices_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -351,6 +429,14 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_b_profiles_id_f
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_id_profiles_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_moderator_id_profiles_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_subject_id_profiles_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_undone_by_profiles_id_fk" FOREIGN KEY ("undone_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_profiles_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passings" ADD CONSTRAINT "passings_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_progress" ADD CONSTRAINT "checklist_progress_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +448,17 @@ ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_stream_id_streams_id
 CREATE INDEX "sessions_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject","name","expires_at");--> statement-breakpoint
 CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "comments_post" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_condition" ON "posts" USING btree ("condition","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_type" ON "posts" USING btree ("type","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_condition_type" ON "posts" USING btree ("condition","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_pet" ON "posts" USING btree ("pet_id") WHERE pet_id is not null;--> statement-breakpoint
+CREATE INDEX "posts_photos" ON "posts" USING gin ("photo_keys");--> statement-breakpoint
+CREATE INDEX "posts_words" ON "posts" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "favourite_marks_rev" ON "favourite_marks" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "favourites_rev" ON "favourites" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "sign_notices_rev" ON "sign_notices" USING btree ("user_id","rev");--> statement-breakpoint
@@ -375,6 +472,16 @@ CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id
 CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_recipient" ON "messages" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("recipient_id","conversation_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "moderator_actions_newest" ON "moderator_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "moderator_actions_target" ON "moderator_actions" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "moderator_actions_subject" ON "moderator_actions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "moderator_actions_report" ON "moderator_actions" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("target_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_subject" ON "reports" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_closed_by" ON "reports" USING btree ("closed_by");--> statement-breakpoint
+CREATE INDEX "reports_photos" ON "reports" USING gin ((content -> 'photoKeys'));--> statement-breakpoint
 CREATE INDEX "checklist_progress_rev" ON "checklist_progress" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "pins_rev" ON "pins" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "tasks_rev" ON "tasks" USING btree ("user_id","rev");--> statement-breakpoint

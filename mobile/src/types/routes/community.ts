@@ -1,3 +1,15 @@
+import type { PostContent } from '@sunpatch/rules/community/posts';
+
 export type CommunityTabParams = { type?: 'memorial' } | undefined;
 
-export type CommunityRoutes = Record<never, never>;
+export type CommunityRoutes = {
+  Post: { postId: string };
+  /** `prefill` starts a post from something else, such as a tribute. Its body may be too long. */
+  Compose: { prefill?: Partial<PostContent> } | undefined;
+  EditPost: { postId: string };
+  PostSearch: undefined;
+  MemberProfile: { memberId: string };
+  Guidelines: undefined;
+  BlockedMembers: undefined;
+  ModerationQueue: undefined;
+};

@@ -1,1 +1,4 @@
-export const communityStrings = {};
+import { remote } from './remote';
+import { safety } from './safety';
+
+export const communityStrings = { remote, safety };

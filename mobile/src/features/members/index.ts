@@ -1,0 +1,1 @@
+export { InitialDisc } from './components/InitialDisc';
