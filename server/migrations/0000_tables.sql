@@ -64,6 +64,136 @@ CREATE TABLE "assessments" (
 	CONSTRAINT "assessments_pet_id_day_pk" PRIMARY KEY("pet_id","day")
 );
 --> statement-breakpoint
+CREATE TABLE "breathing_limits" (
+	"pet_id" uuid NOT NULL,
+	"rate" integer,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "breathing_limits_pet_id_pk" PRIMARY KEY("pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "breathing_rates" (
+	"pet_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp(3) with time zone,
+	"rate" integer,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "breathing_rates_pet_id_day_id_pk" PRIMARY KEY("pet_id","day","id")
+);
+--> statement-breakpoint
+CREATE TABLE "doses" (
+	"pet_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp(3) with time zone,
+	"medicine_id" uuid,
+	"name" text,
+	"amount" text,
+	"due_time" text,
+	"outcome" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "doses_pet_id_day_id_pk" PRIMARY KEY("pet_id","day","id")
+);
+--> statement-breakpoint
+CREATE TABLE "medicines" (
+	"pet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text,
+	"amount" text,
+	"schedule" jsonb,
+	"earlier" jsonb,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "medicines_pet_id_id_pk" PRIMARY KEY("pet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "symptoms" (
+	"pet_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp(3) with time zone,
+	"symptom" text,
+	"note" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "symptoms_pet_id_day_id_pk" PRIMARY KEY("pet_id","day","id")
+);
+--> statement-breakpoint
+CREATE TABLE "weights" (
+	"pet_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp(3) with time zone,
+	"value" double precision,
+	"unit" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "weights_pet_id_day_id_pk" PRIMARY KEY("pet_id","day","id")
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"synced_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "circle_members" (
+	"pet_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"name" text,
+	"role" text,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"author_id" uuid,
+	"writer_id" uuid,
+	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "circle_members_pet_id_member_id_pk" PRIMARY KEY("pet_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"accepted_by" uuid,
+	CONSTRAINT "invites_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"post_id" uuid NOT NULL,
@@ -411,6 +541,16 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "breathing_limits" ADD CONSTRAINT "breathing_limits_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "breathing_rates" ADD CONSTRAINT "breathing_rates_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doses" ADD CONSTRAINT "doses_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicines" ADD CONSTRAINT "medicines_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "symptoms" ADD CONSTRAINT "symptoms_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weights" ADD CONSTRAINT "weights_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_accepted_by_profiles_id_fk" FOREIGN KEY ("accepted_by") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +588,12 @@ ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_stream_id_streams_id
 CREATE INDEX "sessions_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject","name","expires_at");--> statement-breakpoint
 CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "breathing_rates_rev" ON "breathing_rates" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "doses_rev" ON "doses" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "symptoms_rev" ON "symptoms" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "weights_rev" ON "weights" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "circle_members_member" ON "circle_members" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "invites_pet" ON "invites" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "comments_post" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,1 +1,3 @@
-export const careStrings = {};
+import { circle } from './circle';
+
+export const careStrings = { circle };

@@ -1,0 +1,77 @@
+import { object } from 'yup';
+import type { InferType } from 'yup';
+
+import { daysBetween } from '../days';
+import type { Day } from '../days';
+import { choice, clockTime, day, flag, list, wholeNumber } from '../input/fields';
+
+export const REPEATS = ['daily', 'weekdays', 'interval', 'as_needed'] as const;
+export const MOST_TIMES_A_DAY = 12;
+export const MOST_DAYS_APART = 365;
+
+const isDistinct = (items?: unknown[]): boolean => !items || new Set(items).size === items.length;
+
+export const scheduleSchema = object({
+  repeat: choice(REPEATS),
+  /** On the clock of the pet's home. */
+  times: list(clockTime(), MOST_TIMES_A_DAY)
+    .test('distinct', 'Please list each time once.', isDistinct)
+    .test('some', 'Please add a time.', (times, { parent }) =>
+      parent.repeat === 'as_needed' ? true : times?.length !== 0,
+    ),
+  /** 0 is Sunday. */
+  weekdays: list(wholeNumber(0, 6), 7)
+    .test('distinct', 'Please choose each day once.', isDistinct)
+    .test('some', 'Please choose at least one day.', (weekdays, { parent }) =>
+      parent.repeat === 'weekdays' ? weekdays?.length !== 0 : true,
+    ),
+  /** Counted from `startsOn`. */
+  everyDays: wholeNumber(1, MOST_DAYS_APART)
+    .nullable()
+    .test('given', 'Please say how many days apart.', (days, { parent }) =>
+      parent.repeat === 'interval' ? days !== null : true,
+    ),
+  startsOn: day(),
+  endsOn: day()
+    .nullable()
+    .test('order', 'The last day can’t be before the first.', (endsOn, { parent }) =>
+      endsOn ? !(endsOn < parent.startsOn) : true,
+    ),
+  /** Cut short on `endsOn`, so that nothing more is due on that day. */
+  stopped: flag(),
+});
+
+export type Schedule = InferType<typeof scheduleSchema>;
+
+function fallsOn({ repeat, weekdays, everyDays, startsOn }: Schedule, on: Day): boolean {
+  if (repeat === 'weekdays') return weekdays.includes(new Date(on).getUTCDay());
+  if (repeat === 'interval') return daysBetween(startsOn, on) % everyDays! === 0;
+  return repeat === 'daily';
+}
+
+export function hasEnded({ endsOn, stopped }: Schedule, on: Day): boolean {
+  return endsOn !== null && (stopped ? on >= endsOn : on > endsOn);
+}
+
+export function isRunning(schedule: Schedule, on: Day): boolean {
+  return on >= schedule.startsOn && !hasEnded(schedule, on);
+}
+
+/** The times at which a schedule has a dose on a day. */
+export function timesOn(schedule: Schedule, on: Day): readonly string[] {
+  return isRunning(schedule, on) && fallsOn(schedule, on) ? schedule.times : [];
+}
+
+/** In order, and without what its way of repeating doesn't use, so that equal schedules look equal. */
+export function tidySchedule(schedule: Schedule): Schedule {
+  const { repeat, times, weekdays, everyDays, startsOn, endsOn, stopped } = schedule;
+  return {
+    repeat,
+    times: repeat === 'as_needed' ? [] : [...times].sort(),
+    weekdays: repeat === 'weekdays' ? [...weekdays].sort() : [],
+    everyDays: repeat === 'interval' ? everyDays : null,
+    startsOn,
+    endsOn,
+    stopped: stopped && endsOn !== null,
+  };
+}
