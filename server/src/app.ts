@@ -7,6 +7,7 @@ import { requireMember } from './access/requireMember';
 import { FEATURES } from './features';
 import type { Routes } from './http/context';
 import { answerError } from './http/errors';
+import { limitTime } from './http/limitTime';
 import { logRequests } from './http/logRequests';
 import type { ServerParts } from './parts';
 import { allowedOrigins } from './settings';
@@ -19,6 +20,7 @@ export function buildApp(parts: ServerParts): Routes {
   app.notFound((c) => c.json({ error: Refusal.notFound() }, 404));
   app.use(logRequests(parts.log));
   if (origin.length > 0) app.use(cors({ origin, maxAge: 7_200 }));
+  app.use(limitTime(parts.settings.REQUEST_TIMEOUT_MS));
 
   app.get('/health', async (c) => {
     await parts.db.execute(sql`select 1`);

@@ -1,10 +1,9 @@
-import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import { loadContent } from './features/plan/loadContent';
+import { createHttpServer, drain } from './http/server';
 import type { ServerParts } from './parts';
 import { attachRealtime } from './realtime/attach';
 
@@ -12,17 +11,16 @@ export type Listening = { port: number; close: () => Promise<void> };
 
 /** Serves the API and its sockets on one port. */
 export async function listen(parts: ServerParts): Promise<Listening> {
+  const { settings } = parts;
   await loadContent(parts.db);
-  const server = createServer(getRequestListener(buildApp(parts).fetch));
+  const server = createHttpServer(buildApp(parts), settings);
   const realtime = await attachRealtime(server, parts);
-  await once(server.listen(parts.settings.PORT, parts.settings.HOST), 'listening');
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
-      const closed = once(server.close(), 'close');
-      await realtime.close();
-      await closed;
+      await Promise.all([drain(server, settings.SHUTDOWN_TIMEOUT_MS), realtime.close()]);
     },
   };
 }

@@ -10,9 +10,15 @@ export function rootFault(error: unknown): Error & { code?: string } {
 
 // An error's message can quote an address or a member's words, so only its kind and place are kept.
 function describeFault(error: unknown): object {
-  const { name, code, message, stack = '' } = rootFault(error);
+  const { name, code, message, stack = '', cause } = rootFault(error);
   const frames = stack.replace(message, '').split('\n').slice(1, 9);
-  return { name, code, frames: frames.map((frame) => frame.trim()) };
+  const inner = cause instanceof Error ? rootFault(cause) : undefined;
+  return {
+    name,
+    code,
+    cause: inner?.code ?? inner?.name,
+    frames: frames.map((frame) => frame.trim()),
+  };
 }
 
 /** Log an error under `fault`, which leaves out its message. */

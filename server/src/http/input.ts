@@ -9,27 +9,38 @@ import type { AnyObjectSchema, InferType } from 'yup';
 
 const idSchema = object({ id: uuid() });
 
-const limitJson = bodyLimit({
-  maxSize: MOST_JSON_BYTES,
-  onError() {
-    throw new Refusal(
-      'too_large',
-      `That request is over the limit of ${MOST_JSON_BYTES / 1024} KB.`,
-    );
-  },
-});
+const JSON_TOO_LARGE = `That request is over the limit of ${MOST_JSON_BYTES / 1024} KB.`;
+
+/** Refuses a body of more than `maxSize` bytes. Call it before reading the body. */
+export async function limitBody(c: Context, maxSize: number, message: string): Promise<void> {
+  // The limiter reads through a web stream, a cost that a body of a declared size is spared.
+  const declared = c.req.header('content-length');
+  if (Number(declared) > maxSize) throw new Refusal('too_large', message);
+  if (declared !== undefined) return;
+
+  const onError = (): never => {
+    // The limiter leaves the rest unread, so the connection can't carry another request.
+    c.header('Connection', 'close');
+    throw new Refusal('too_large', message);
+  };
+  await bodyLimit({ maxSize, onError })(c, async () => {});
+}
 
 export async function readBody<S extends AnyObjectSchema>(
   c: Context,
   schema: S,
 ): Promise<InferType<S>> {
-  // The limiter reads through a web stream, a cost that a body of a declared, small size is spared.
-  const isSmall = Number(c.req.header('content-length')) <= MOST_JSON_BYTES;
-  if (!isSmall) await limitJson(c, async () => {});
+  await limitBody(c, MOST_JSON_BYTES, JSON_TOO_LARGE);
   const body: unknown = await c.req.json().catch(() => {
     throw new Refusal('invalid_input', 'The request’s body is not valid JSON.');
   });
   return parseInput(schema, body);
+}
+
+/** The fields of a web page's form, as typed. */
+export async function readForm(c: Context): Promise<Record<string, string | undefined>> {
+  await limitBody(c, MOST_JSON_BYTES, JSON_TOO_LARGE);
+  return Object.fromEntries(new URLSearchParams(await c.req.text()));
 }
 
 /** A parameter left empty counts as left out. */

@@ -35,6 +35,13 @@ export function accountRoutes(app: Routes, { db, events }: ServerParts): void {
     return c.body(null, 204);
   });
 
+  app.post('/auth/sign-out-everywhere', async (c) => {
+    const { id } = c.get('member');
+    await db.delete(sessions).where(eq(sessions.memberId, id));
+    events.emit('sessionEnded', id);
+    return c.body(null, 204);
+  });
+
   app.get('/me', (c) => c.json(c.get('member')));
 
   app.patch('/me', async (c) => {
