@@ -1,6 +1,6 @@
 import { Refusal } from '@sunpatch/rules/refusals';
 
-// Reading, leaving, and shutting someone out.
+// Reading, shutting someone out, and leaving, which can mean handing a pet over first.
 const OPEN_TO_SUSPENDED = [
   /^(GET|HEAD) /,
   /^POST \/sync$/,
@@ -8,6 +8,7 @@ const OPEN_TO_SUSPENDED = [
   /^POST \/conversations\/[^/]+\/read$/,
   /^PUT \/blocks\/[^/]+$/,
   /^DELETE \/pets\/[^/]+\/(carers|invites)\/[^/]+$/,
+  /^PUT \/pets\/[^/]+\/owner$/,
   /^DELETE \/me$/,
 ];
 

@@ -35,7 +35,8 @@ export class MemberStorage {
   async read<Value>(names: string[]): Promise<Record<string, Value>> {
     const values: Record<string, Value> = {};
     if (names.length === 0) return values;
-    for (const [key, json] of await this.store.multiGet(names.map((name) => this.prefix + name))) {
+    const pairs = await this.store.multiGet(names.map((name) => this.prefix + name));
+    for (const [key, json] of pairs) {
       if (json !== null) values[key.slice(this.prefix.length)] = JSON.parse(json) as Value;
     }
     return values;

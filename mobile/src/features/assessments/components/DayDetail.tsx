@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { Inline } from '@/components/layout/Stack';
+import { AddedBy } from '@/features/circle';
 import type { HeldPet } from '@/features/pets';
 import { OtherVersions } from '@/features/syncStatus';
 import { useFormats } from '@/hooks/useFormats';
@@ -33,6 +34,7 @@ export function DayDetail({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
         {entry ? (
           <>
             <DayTotal entry={entry} />
+            <AddedBy record={entry} />
             {entry.note !== null && <Copy selectable>{entry.note}</Copy>}
             <DayReason entry={entry} />
             <Card tone="outline">

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
+import { AddedBy } from '@/features/circle';
 import type { HeldPet } from '@/features/pets';
 import { OtherVersions } from '@/features/syncStatus';
 import { useToday } from '@/hooks/useClock';
@@ -41,6 +42,7 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
       >
         <Copy variant="quiet">{entry ? named : t('today.notLoggedYet', { day: named })}</Copy>
         {entry && <DayTotal entry={entry} />}
+        {entry && <AddedBy record={entry} />}
         <WeekRow days={eachDay(week)}>
           {(day) => (
             <DayCell
