@@ -66,16 +66,23 @@ export async function goOnline(page) {
   await page.context().setOffline(false);
 }
 
-/** Waits out sheets and toasts that are still fading. */
+/** Everything that the app holds on the phone, the token included. */
+export function storedKeys(page) {
+  return page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('keyval-store'));
+    const keys = await result(database.transaction('keyval').objectStore('keyval').getAllKeys());
+    return [...keys, ...Object.keys(localStorage).filter((key) => key.endsWith('token'))];
+  });
+}
+
+/** Waits out sheets and toasts that are still fading in. */
 export function settle(page) {
-  return page.waitForFunction(
-    () =>
-      [...document.querySelectorAll('[style*="opacity"]')].every(
-        ({ style }) => !/^0(\.\d{3,})?$/.test(style.opacity) || style.opacity === '0',
-      ) &&
-      ![...document.querySelectorAll('[data-testid=modal-surface]')].some(
-        ({ style }) => style.opacity !== '1',
-      ),
+  return page.waitForFunction(() =>
+    [
+      ...document.querySelectorAll('[data-testid=modal-surface], [role=status][style*=opacity]'),
+    ].every(({ style }) => style.opacity === '1'),
   );
 }
 
