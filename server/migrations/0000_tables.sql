@@ -8,6 +8,7 @@ CREATE TYPE "public"."memory_kind" AS ENUM('photo', 'text');--> statement-breakp
 CREATE TYPE "public"."moderator_action" AS ENUM('hide', 'dismiss', 'suspend');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target" AS ENUM('post', 'comment', 'message', 'profile');--> statement-breakpoint
+CREATE TYPE "public"."media_state" AS ENUM('arriving', 'uploaded', 'claimed', 'stray', 'leaving');--> statement-breakpoint
 CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
 CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
 CREATE TABLE "emailed_codes" (
@@ -437,6 +438,10 @@ CREATE TABLE "pets" (
 	"birth_date" date,
 	"conditions" text[] NOT NULL,
 	"photo_key" uuid,
+	"vet_name" text,
+	"vet_phone" text,
+	"out_of_hours_phone" text,
+	"time_zone" text,
 	"rev" integer NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
@@ -445,6 +450,15 @@ CREATE TABLE "pets" (
 	"writer_id" uuid,
 	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "pets_pet_id_pk" PRIMARY KEY("pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"state" "media_state" NOT NULL,
+	"bytes" integer NOT NULL,
+	"kept_until" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "checklist_progress" (
@@ -579,6 +593,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIG
 ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_profiles_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passings" ADD CONSTRAINT "passings_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_profiles_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_progress" ADD CONSTRAINT "checklist_progress_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pins" ADD CONSTRAINT "pins_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -611,7 +626,9 @@ CREATE INDEX "sign_notices_rev" ON "sign_notices" USING btree ("user_id","rev");
 CREATE INDEX "signs_rev" ON "signs" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "vet_questions_rev" ON "vet_questions" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "memories_rev" ON "memories" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "memories_photo" ON "memories" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "milestones_rev" ON "milestones" USING btree ("pet_id","rev");--> statement-breakpoint
+CREATE INDEX "tributes_cover" ON "tributes" USING btree ("cover_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair" ON "conversations" USING btree ("member_a","member_b");--> statement-breakpoint
 CREATE INDEX "conversations_member_b" ON "conversations" USING btree ("member_b");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
@@ -628,6 +645,9 @@ CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> sta
 CREATE INDEX "reports_subject" ON "reports" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "reports_closed_by" ON "reports" USING btree ("closed_by");--> statement-breakpoint
 CREATE INDEX "reports_photos" ON "reports" USING gin ((content -> 'photoKeys'));--> statement-breakpoint
+CREATE INDEX "pets_photo" ON "pets" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "pets_owner" ON "pets" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "checklist_progress_rev" ON "checklist_progress" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "pins_rev" ON "pins" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "tasks_rev" ON "tasks" USING btree ("user_id","rev");--> statement-breakpoint

@@ -4,6 +4,8 @@ import { conditionsField } from '../conditions';
 import { day, optionalText, text, uuid } from '../input/fields';
 import { MOST_CHARACTERS } from '../limits';
 import { defineKind } from '../sync/defineKind';
+import { timeZoneField } from './timeZone';
+import { vetNumbersFields } from './vetNumbers';
 
 export const petKey = object({ petId: uuid() });
 
@@ -18,6 +20,9 @@ export const petKind = defineKind({
     birthDate: day().notRequired(),
     conditions: conditionsField,
     photoKey: uuid().notRequired(),
+    ...vetNumbersFields,
+    /** Where the pet lives, which is the clock that their medicines are due by. */
+    timeZone: timeZoneField,
   }),
   derive: (_content, ownerId) => ({ ownerId }),
 });

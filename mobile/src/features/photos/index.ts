@@ -1,1 +1,10 @@
-export const PhotoKeeper = (): null => null;
+export { Photo } from './components/Photo';
+export { PhotoField } from './components/PhotoField';
+export { PhotoKeeper } from './components/PhotoKeeper';
+export { PhotoViewer } from './components/PhotoViewer';
+export { PickerNotice } from './components/PickerNotice';
+export { UploadProgress } from './components/UploadProgress';
+export { usePhotoPicker } from './hooks/usePhotoPicker';
+export { usePhotoUpload } from './hooks/usePhotoUpload';
+export { usePrintablePhoto } from './hooks/usePrintablePhoto';
+export type { PrintablePhoto } from './hooks/usePrintablePhoto';

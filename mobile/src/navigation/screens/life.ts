@@ -1,7 +1,10 @@
-import { PetEditorScreen } from '@/features/pets';
+import { PetLifeScreen } from '@/features/life';
+import { PetEditorScreen, VetNumbersScreen } from '@/features/pets';
 import type { ScreenTable } from '@/types/routes';
 import type { LifeRoutes } from '@/types/routes/life';
 
 export const lifeScreens: ScreenTable<LifeRoutes> = {
   PetEditor: PetEditorScreen,
+  PetDetail: PetLifeScreen,
+  VetNumbers: VetNumbersScreen,
 };

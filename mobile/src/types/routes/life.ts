@@ -1,3 +1,8 @@
+export type PetTab = 'memories' | 'dates' | 'tribute';
+
 export type LifeRoutes = {
-  PetEditor: { petId?: string } | undefined;
+  /** With no pet, it adds one. */
+  PetEditor: { petId?: string; remembered?: boolean } | undefined;
+  PetDetail: { petId: string; tab?: PetTab };
+  VetNumbers: { petId: string };
 };

@@ -16,7 +16,11 @@ export const memories = pgTable(
     takenOn: date(),
     ...markColumns(),
   },
-  (t) => [primaryKey({ columns: [t.petId, t.id] }), index('memories_rev').on(t.petId, t.rev)],
+  (t) => [
+    primaryKey({ columns: [t.petId, t.id] }),
+    index('memories_rev').on(t.petId, t.rev),
+    index('memories_photo').on(t.photoKey),
+  ],
 );
 
 export const milestones = pgTable(
@@ -41,5 +45,5 @@ export const tributes = pgTable(
     coverKey: uuid(),
     ...markColumns(),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.petId] })],
+  (t) => [primaryKey({ columns: [t.userId, t.petId] }), index('tributes_cover').on(t.coverKey)],
 );

@@ -5,6 +5,8 @@ import { requirePet } from '../../access/streams';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/connect';
 import type { ServerParts } from '../../parts';
+import { releasePetPhotos, removePhotos } from '../photos/remove';
+import { recordRemoval } from '../removals/record';
 import { markDeleted } from '../sync/erase';
 import { columnsOf, storageOf } from '../sync/registry';
 import { nextRevision, openStream } from '../sync/streams';
@@ -35,12 +37,8 @@ async function eraseOwnRecordsAbout(tx: Queries, ownerId: string, petId: string)
 }
 
 /** Final, and safe to repeat. */
-export async function deletePet(
-  { db, events }: ServerParts,
-  ownerId: string,
-  petId: string,
-): Promise<void> {
-  const holders = await db.transaction(async (tx) => {
+export async function deletePet(parts: ServerParts, ownerId: string, petId: string): Promise<void> {
+  const deleted = await parts.db.transaction(async (tx) => {
     // A pet that never arrived is ended too, in case its first write is still on its way.
     await openStream(tx, petId, ownerId);
     const [own] = await tx
@@ -49,11 +47,15 @@ export async function deletePet(
       .innerJoin(streamMembers, eq(streamMembers.streamId, streams.id))
       .where(and(eq(streams.id, petId), eq(streamMembers.memberId, ownerId)))
       .for('no key update', { of: streams });
-    if (own?.role === 'owner' && own.endedAt) return [];
+    if (own?.role === 'owner' && own.endedAt) return null;
 
     await requirePet(tx, ownerId, petId, 'owner');
+    const photoKeys = await releasePetPhotos(tx, ownerId, petId);
     await eraseOwnRecordsAbout(tx, ownerId, petId);
-    return endPetStream(tx, petId);
+    return { photoKeys, holders: await endPetStream(tx, petId) };
   });
-  for (const memberId of holders) events.emit('memberChanged', memberId);
+  if (!deleted) return;
+  for (const memberId of deleted.holders) parts.events.emit('memberChanged', memberId);
+  await recordRemoval(parts, { kind: 'pet', petId });
+  await removePhotos(parts, deleted.photoKeys);
 }

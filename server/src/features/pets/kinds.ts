@@ -3,6 +3,7 @@ import { assertBirthDate, assertPassingDate } from '@sunpatch/rules/pets/lifespa
 import { Refusal } from '@sunpatch/rules/refusals';
 import { eq } from 'drizzle-orm';
 
+import { claimPhotoOf } from '../photos/claim';
 import type { StoredKinds } from '../sync/storedKind';
 import { passings, pets } from './tables';
 
@@ -11,8 +12,10 @@ export const storedPetKinds: StoredKinds<'pet' | 'passing'> = {
     table: pets,
     ownerOnly: true,
     ownRoutes: true,
-    check({ content, passedOn }) {
+    async check(attempt) {
+      const { content, passedOn } = attempt;
       assertBirthDate({ birthDate: content?.birthDate, passedOn }, latestDayOnEarth());
+      await claimPhotoOf('pet', attempt);
     },
   },
   passing: {

@@ -1,5 +1,5 @@
 import { CONDITIONS } from '@sunpatch/rules/conditions';
-import { date, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { markColumns, streamColumn } from '../sync/columns';
 
@@ -14,9 +14,17 @@ export const pets = pgTable(
     birthDate: date(),
     conditions: text({ enum: CONDITIONS }).array().notNull(),
     photoKey: uuid(),
+    vetName: text(),
+    vetPhone: text(),
+    outOfHoursPhone: text(),
+    timeZone: text(),
     ...markColumns(),
   },
-  (t) => [primaryKey({ columns: [t.petId] })],
+  (t) => [
+    primaryKey({ columns: [t.petId] }),
+    index('pets_photo').on(t.photoKey),
+    index('pets_owner').on(t.ownerId),
+  ],
 );
 
 /** A pet is remembered while its row here has a day. */

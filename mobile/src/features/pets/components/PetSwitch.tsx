@@ -18,10 +18,16 @@ import type { HeldPet } from '../selectors';
 import { PetPortrait } from './PetPortrait';
 import { PetStatusTag } from './PetStatusTag';
 
-type Props = { pet: HeldPet; onChoose: (petId: string) => void; large?: boolean };
+type Props = {
+  pet: HeldPet;
+  onChoose: (petId: string) => void;
+  large?: boolean;
+  /** Shown in place of the portrait and name. */
+  label?: string;
+};
 
 /** Shows whose page this is, and opens the list of pets. */
-export function PetSwitch({ pet, onChoose, large }: Props): ReactNode {
+export function PetSwitch({ pet, onChoose, large, label }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pets = usePets();
@@ -39,14 +45,18 @@ export function PetSwitch({ pet, onChoose, large }: Props): ReactNode {
   return (
     <>
       <Touch
-        aria-label={t('pets.switch', { name: pet.name })}
+        aria-label={t('pets.switch', { name: label ?? pet.name })}
         onPress={() => setChoosing(true)}
         style={styles.switch}
       >
-        <PetPortrait pet={pet} size={large ? 60 : 36} />
+        {!label && <PetPortrait pet={pet} size={large ? 60 : 36} />}
         <Stack gap="hair" fill>
           <Inline gap="tight">
-            <Copy variant={large ? 'title' : 'heading'}>{pet.name}</Copy>
+            {label ? (
+              <Copy variant="strong">{label}</Copy>
+            ) : (
+              <Copy variant={large ? 'title' : 'heading'}>{pet.name}</Copy>
+            )}
             <Glyph name="chevron-down" size={glyphSize.small} color={palette.quiet} />
           </Inline>
           {large && (

@@ -1,6 +1,7 @@
 import { CONDITIONS } from '@sunpatch/rules/conditions';
 import { petKind } from '@sunpatch/rules/pets/kinds';
 import { assertBirthDate } from '@sunpatch/rules/pets/lifespan';
+import { localTimeZone } from '@sunpatch/rules/pets/timeZone';
 import { contentOf } from '@sunpatch/rules/sync/kinds';
 import type { ContentOf } from '@sunpatch/rules/sync/kinds';
 import type { ReactNode } from 'react';
@@ -44,7 +45,7 @@ export function PetEditorScreen({ route, navigation }: StackProps<'PetEditor'>):
   async function save(content: ContentOf<'pet'>): Promise<void> {
     assertBirthDate({ ...pet, ...content }, today);
     const petId = pet?.id ?? newId();
-    await sync.save('pet', { ...content, petId });
+    await sync.save('pet', { timeZone: localTimeZone(), ...content, petId });
     draft.forget();
     choosePet(petId);
     navigation.goBack();

@@ -1,3 +1,4 @@
-import { pets } from './pets';
+import { pets, vetNumbers } from './pets';
+import { photos } from './photos';
 
-export const lifeStrings = { pets };
+export const lifeStrings = { pets, photos, vetNumbers };

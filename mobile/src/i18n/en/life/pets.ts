@@ -14,6 +14,8 @@ export const pets = {
   years_other: '{{count}} years',
   months_one: '{{count}} month',
   months_other: '{{count}} months',
+  bornIn: 'Born {{when}}',
+  passedIn: 'Passed away {{when}}',
   name: 'Name',
   species: 'Species',
   speciesExample: 'Dog, cat, rabbit…',
@@ -21,4 +23,14 @@ export const pets = {
   birthDate: 'Birth date (optional)',
   birthDateHint: 'A best guess is fine.',
   conditions: 'Conditions (optional)',
+};
+
+export const vetNumbers = {
+  title: '{{name}}’s vet',
+  why: 'Saved here, these numbers are one tap away under “Get help now”, even with no connection.',
+  ownerOnly: 'Only {{name}}’s owner can change these numbers.',
+  name: 'Vet or practice',
+  phone: 'Phone number',
+  outOfHours: 'Out-of-hours number',
+  outOfHoursHint: 'Your practice can tell you who to call at night and at weekends.',
 };

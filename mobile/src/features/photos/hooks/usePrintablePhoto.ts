@@ -1,0 +1,39 @@
+import { Refusal } from '@sunpatch/rules/refusals';
+import { SaveFormat } from 'expo-image-manipulator';
+import { useTranslation } from 'react-i18next';
+
+import { bearer } from '@/services/api/client';
+import { useDevice } from '@/services/device/DeviceServices';
+import { useMemberTools } from '@/services/session/hooks';
+import { useMemberStore } from '@/services/store';
+
+import { cacheKeyOf, photoUrl } from '../services/addresses';
+import { formatFor, redraw } from '../services/redraw';
+import { selectPhotos } from '../slice';
+
+export type PrintablePhoto = { uri: string; width: number; height: number };
+
+const FOR_PRINT = { format: SaveFormat.JPEG, compress: 0.7, base64: true };
+
+/** Reads a photo as a JPEG data URI. Refuses if it isn't on the device and can't be fetched. */
+export function usePrintablePhoto(): (key: string, longestSide: number) => Promise<PrintablePhoto> {
+  const { t } = useTranslation();
+  const { apiUrl, photoShelf } = useDevice();
+  const { token } = useMemberTools();
+  const store = useMemberStore();
+
+  async function findJpeg(key: string): Promise<string> {
+    const held =
+      selectPhotos(store.getState()).copies[key] ??
+      (await photoShelf.findCached(cacheKeyOf(key, 'full')));
+    if (held && (await formatFor(photoShelf, held)) === SaveFormat.JPEG) return held;
+    return photoShelf
+      .download(key, photoUrl(apiUrl, key, 'full'), bearer(token))
+      .catch(() => Promise.reject(new Refusal('unreachable', t('photos.cannotFetch'))));
+  }
+
+  return async (key, longestSide) => {
+    const { base64, width, height } = await redraw(await findJpeg(key), longestSide, FOR_PRINT);
+    return { uri: `data:image/jpeg;base64,${base64}`, width, height };
+  };
+}
