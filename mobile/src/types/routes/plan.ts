@@ -1,5 +1,12 @@
-export type PlanTabParams = { section?: 'checklist' | 'tasks' | 'resources' } | undefined;
+import type { ChecklistPlace } from '@sunpatch/rules/plan/pins';
+
+export type PlanSection = 'checklist' | 'tasks' | 'resources';
+
+export type PlanTabParams = { section?: PlanSection } | undefined;
 
 export type PlanRoutes = {
-  Help: undefined;
+  /** `grief` puts the support lines first. */
+  Help: { topic?: 'grief' } | undefined;
+  Article: { id: string };
+  ChecklistItem: ChecklistPlace;
 };

@@ -1,0 +1,2 @@
+export { GuidanceWait } from './components/GuidanceWait';
+export { useGuidance } from './hooks/useGuidance';

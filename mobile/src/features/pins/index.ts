@@ -1,0 +1,2 @@
+export { PinButton } from './components/PinButton';
+export { usePin, usePinAction } from './hooks/usePin';

@@ -1,0 +1,30 @@
+export const checklist = {
+  forPet: 'For {{name}}',
+  pace: {
+    living: 'Take these in any order, at your own pace.',
+    remembered: 'Do only what helps. Most of this can wait.',
+  },
+  progress: '{{done}} of {{all}}',
+  addNote: 'Add a note',
+  editNote: 'Edit note',
+  note: 'Your note',
+  noteHint: 'Only you see this, unless you share your plan as a PDF.',
+  sections: {
+    what_matters: 'What matters most',
+    vet: 'Talking with your vet',
+    sudden_change: 'If things change suddenly',
+    time_together: 'Time together',
+    the_day: 'The day itself',
+    aftercare: 'Aftercare',
+    afterwards: 'Afterwards',
+  },
+  openings: {
+    what_matters: 'Start with who they are. Most other choices follow from that.',
+    vet: 'Asking commits you to nothing, and your vet has heard every one of these before.',
+    sudden_change: 'A few things settled in daylight, so that a bad night asks less of you.',
+    time_together: 'Not a list to get through. Choose what they would enjoy.',
+    the_day: 'Read this when you feel ready. Planning the day doesn’t bring it closer.',
+    aftercare: 'What happens to their body. Each of these choices is a loving one.',
+    afterwards: 'Small jobs that spare you a painful surprise. A friend can do most of them.',
+  },
+};
