@@ -1,2 +1,4 @@
-export const HelpScreen = (): null => null;
-export const SignedOutHelpScreen = (): null => null;
+export { CallRow } from './components/CallRow';
+export { VetCallRows } from './components/VetCallRows';
+export { HelpScreen } from './screens/HelpScreen';
+export { SignedOutHelpScreen } from './screens/SignedOutHelpScreen';

@@ -1,0 +1,10 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { HelpPage } from '../components/HelpPage';
+import type { HelpRegion } from '../phoneLines';
+
+export function SignedOutHelpScreen(): ReactNode {
+  const [region, setRegion] = useState<HelpRegion>();
+  return <HelpPage chosenRegion={region} onChooseRegion={setRegion} />;
+}
