@@ -10,6 +10,7 @@ CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--
 CREATE TYPE "public"."report_target" AS ENUM('post', 'comment', 'message', 'profile');--> statement-breakpoint
 CREATE TYPE "public"."media_state" AS ENUM('arriving', 'uploaded', 'claimed', 'stray', 'leaving');--> statement-breakpoint
 CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
+CREATE TYPE "public"."resource_category" AS ENUM('memorial', 'care');--> statement-breakpoint
 CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
 CREATE TABLE "emailed_codes" (
 	"email_hash" text PRIMARY KEY NOT NULL,
@@ -461,6 +462,14 @@ CREATE TABLE "media" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_items" (
+	"id" text PRIMARY KEY NOT NULL,
+	"section" text NOT NULL,
+	"text" text NOT NULL,
+	"why" text NOT NULL,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "checklist_progress" (
 	"user_id" uuid NOT NULL,
 	"pet_id" uuid NOT NULL,
@@ -477,6 +486,13 @@ CREATE TABLE "checklist_progress" (
 	CONSTRAINT "checklist_progress_user_id_pet_id_item_id_pk" PRIMARY KEY("user_id","pet_id","item_id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pins" (
 	"user_id" uuid NOT NULL,
 	"target_type" "pin_target" NOT NULL,
@@ -489,6 +505,15 @@ CREATE TABLE "pins" (
 	"writer_id" uuid,
 	"other_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "pins_user_id_target_type_target_id_pk" PRIMARY KEY("user_id","target_type","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "resources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"category" "resource_category" NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"body" text NOT NULL,
+	"order" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tasks" (
@@ -595,6 +620,8 @@ ALTER TABLE "passings" ADD CONSTRAINT "passings_pet_id_streams_id_fk" FOREIGN KE
 ALTER TABLE "pets" ADD CONSTRAINT "pets_pet_id_streams_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_profiles_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_progress" ADD CONSTRAINT "checklist_progress_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pins" ADD CONSTRAINT "pins_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -649,6 +676,8 @@ CREATE INDEX "pets_photo" ON "pets" USING btree ("photo_key");--> statement-brea
 CREATE INDEX "pets_owner" ON "pets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "checklist_progress_rev" ON "checklist_progress" USING btree ("user_id","rev");--> statement-breakpoint
+CREATE INDEX "device_tokens_member" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session" ON "device_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "pins_rev" ON "pins" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "tasks_rev" ON "tasks" USING btree ("user_id","rev");--> statement-breakpoint
 CREATE INDEX "stream_members_stream" ON "stream_members" USING btree ("stream_id");

@@ -1,7 +1,20 @@
+import { CHECKLIST_SECTIONS } from '@sunpatch/rules/plan/checklist';
+import { PLATFORMS } from '@sunpatch/rules/plan/devices';
 import { PIN_TARGETS } from '@sunpatch/rules/plan/kinds';
-import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { RESOURCE_CATEGORIES } from '@sunpatch/rules/plan/resources';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
+import { profiles, sessions } from '../accounts/tables';
 import { markColumns, streamColumn } from '../sync/columns';
 
 export const tasks = pgTable(
@@ -48,5 +61,43 @@ export const pins = pgTable(
   (t) => [
     primaryKey({ columns: [t.userId, t.targetType, t.targetId] }),
     index('pins_rev').on(t.userId, t.rev),
+  ],
+);
+
+export const checklistItems = pgTable('checklist_items', {
+  id: text().primaryKey(),
+  section: text({ enum: CHECKLIST_SECTIONS }).notNull(),
+  text: text().notNull(),
+  why: text().notNull(),
+  order: integer().notNull(),
+});
+
+export const resourceCategoryEnum = pgEnum('resource_category', RESOURCE_CATEGORIES);
+
+export const resources = pgTable('resources', {
+  id: uuid().primaryKey(),
+  category: resourceCategoryEnum().notNull(),
+  title: text().notNull(),
+  summary: text().notNull(),
+  body: text().notNull(),
+  order: integer().notNull(),
+});
+
+/** A token goes with its session, so a device that signs out can't be sent anything. */
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    token: text().primaryKey(),
+    platform: text({ enum: PLATFORMS }).notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    sessionHash: text()
+      .notNull()
+      .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
+  },
+  (t) => [
+    index('device_tokens_member').on(t.userId),
+    index('device_tokens_session').on(t.sessionHash),
   ],
 );

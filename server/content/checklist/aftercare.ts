@@ -1,0 +1,34 @@
+import type { WrittenItem } from '../written';
+
+export const aftercare: WrittenItem[] = [
+  {
+    id: 'cremation-or-burial',
+    text: 'Choose cremation or burial',
+    why: 'If you’re not sure, your clinic can often keep them for a few days while you decide.',
+  },
+  {
+    id: 'kind-of-cremation',
+    text: 'Decide whether you want ashes back',
+    why: 'Private returns theirs alone. Partitioned may mix a little. Communal returns none.',
+  },
+  {
+    id: 'water-cremation',
+    text: 'Ask about water cremation',
+    why: 'Some areas offer it. It uses no flame, and you can still have ashes.',
+  },
+  {
+    id: 'burial-rules',
+    text: 'Check the rules before a burial',
+    why: 'Home burial isn’t allowed or safe everywhere. A pet cemetery is another way.',
+  },
+  {
+    id: 'who-collects',
+    text: 'Ask who collects them, and when',
+    why: 'It helps to know where they are, and when any ashes will be ready.',
+  },
+  {
+    id: 'keepsakes',
+    text: 'Say what you’d like to keep',
+    why: 'A collar, fur or a paw print has to be asked for beforehand.',
+  },
+];
