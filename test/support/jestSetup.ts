@@ -9,3 +9,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
