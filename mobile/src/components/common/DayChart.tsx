@@ -1,9 +1,10 @@
 import { daysBetween, shiftDay } from '@sunpatch/rules/days';
 import type { Day, DayRange } from '@sunpatch/rules/days';
+import type { Lettered } from '@sunpatch/rules/trends/lines';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Circle, Rect, Svg, Text } from 'react-native-svg';
+import { Circle, G, Line, Rect, Svg, Text } from 'react-native-svg';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 
 import { palette, tones } from '@/constants/palette';
@@ -24,11 +25,15 @@ type Props = {
   bands?: readonly { from: number; to: number; tone: Tone }[];
   /** Draws the line across days with no point, for things that aren't measured daily. */
   joinGaps?: boolean;
+  /** Days to point out. Say what each letter means beside the chart. */
+  marks?: readonly Lettered<{ day: Day }>[];
 };
 
 const HEIGHT = 210;
-const PADDING = { left: 36, right: 8, top: 10, bottom: 26 };
+const PADDING = { left: 36, right: 10, top: 10, bottom: 26 };
+const LETTER_RADIUS = 9;
 const LABEL = { fontFamily: typeface.regular, fontSize: 12, fill: palette.quiet };
+const LETTER = { ...LABEL, fontFamily: typeface.bold, fill: palette.link };
 const LINE = { data: { stroke: palette.link, strokeWidth: 2 } };
 const ANCHORS = ['start', 'middle', 'end'] as const;
 
@@ -39,15 +44,17 @@ export function DayChart({
   ticks,
   bands = [],
   joinGaps,
+  marks = [],
 }: Props): ReactNode {
   const formats = useFormats();
   const [width, setWidth] = useState(0);
   const span = Math.max(1, daysBetween(range.from, range.to));
   const [low, high] = [ticks[0]!, ticks.at(-1)!];
+  const top = PADDING.top + (marks.length > 0 ? LETTER_RADIUS + 4 : 0);
   const plotWidth = width - PADDING.left - PADDING.right;
   const across = (x: number): number => PADDING.left + (x / span) * plotWidth;
   const down = (y: number): number =>
-    PADDING.top + ((high - y) / (high - low)) * (HEIGHT - PADDING.top - PADDING.bottom);
+    top + ((high - y) / (high - low)) * (HEIGHT - top - PADDING.bottom);
 
   const dots = points.map(({ day, value }) => ({ x: daysBetween(range.from, day), y: value }));
   const line = dots.flatMap((dot, index) => {
@@ -76,6 +83,40 @@ export function DayChart({
               opacity={0.6}
             />
           ))}
+          {bands.length === 0 &&
+            ticks.map((tick) => (
+              <Line
+                key={tick}
+                x1={across(0)}
+                x2={across(span)}
+                y1={down(tick)}
+                y2={down(tick)}
+                stroke={palette.controlBorder}
+              />
+            ))}
+          {marks.map(({ day, letter, leads }, index) => {
+            const x = across(daysBetween(range.from, day));
+            return (
+              <G key={index}>
+                <Line
+                  x1={x}
+                  x2={x}
+                  y1={top}
+                  y2={down(low)}
+                  stroke={palette.inputOutline}
+                  strokeDasharray="3 3"
+                />
+                {leads && (
+                  <>
+                    <Circle cx={x} cy={LETTER_RADIUS} r={LETTER_RADIUS} fill={palette.softBlue} />
+                    <Text {...LETTER} x={x} y={LETTER_RADIUS + 4} textAnchor="middle">
+                      {letter}
+                    </Text>
+                  </>
+                )}
+              </G>
+            );
+          })}
           {ticks.map((tick) => (
             <Text key={tick} {...LABEL} x={PADDING.left - 8} y={down(tick) + 4} textAnchor="end">
               {String(tick)}
@@ -92,9 +133,10 @@ export function DayChart({
           {dots.length > 1 && (
             <VictoryLine
               standalone={false}
+              groupComponent={<G />}
               width={width}
               height={HEIGHT}
-              padding={PADDING}
+              padding={{ ...PADDING, top }}
               domain={{ x: [0, span], y: [low, high] }}
               data={line}
               style={LINE}

@@ -1,5 +1,6 @@
 export type InsightRoutes = {
   Trends: { petId: string };
+  NoteSearch: { petId: string };
   VetReport: { petId: string };
   WhatMatters: { petId: string };
   /** Without `signId`, a new sign. */

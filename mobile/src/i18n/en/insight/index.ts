@@ -1,11 +1,15 @@
 import { jotting, signs, vetQuestions, whatMatters } from './decisions';
 import { keepsake } from './keepsake';
 import { ourPlan } from './ourPlan';
+import { printing } from './printing';
 import { report } from './report';
-import { trends } from './trends';
+import { noteSearch, trends, weeks } from './trends';
 
 export const insightStrings = {
   trends,
+  weeks,
+  noteSearch,
+  printing,
   report,
   whatMatters,
   signs,

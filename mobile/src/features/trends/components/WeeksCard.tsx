@@ -1,0 +1,47 @@
+import type { WeekComparison } from '@sunpatch/rules/trends/weeks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Glyph } from '@/components/common/Glyph';
+import { Inline } from '@/components/layout/Stack';
+import { glyphSize } from '@/constants/measures';
+import { palette } from '@/constants/palette';
+import { useToday } from '@/hooks/useClock';
+import { useFormats } from '@/hooks/useFormats';
+
+import { describeBasis } from '../wording';
+
+export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isCurrent = weeks.later.range.to === useToday();
+
+  return (
+    <Card testID="weeks" title={t(isCurrent ? 'weeks.title' : 'weeks.titleOfPast')}>
+      {weeks.items.map((row) => {
+        const item = t(`scoreItems.${row.item}.name`);
+        const [earlier, later] = [row.earlier.toFixed(1), row.later.toFixed(1)];
+        return (
+          <Inline
+            key={item}
+            accessible
+            role="group"
+            aria-label={t('weeks.spoken', { item, earlier, later })}
+          >
+            <Copy fill>{item}</Copy>
+            <Copy variant="quiet" whole>
+              {earlier}
+            </Copy>
+            <Glyph name="arrow-forward" size={glyphSize.tag} color={palette.quiet} />
+            <Copy variant="strong" whole>
+              {later}
+            </Copy>
+          </Inline>
+        );
+      })}
+      <Copy variant="small">{describeBasis({ t, formats }, weeks)}</Copy>
+    </Card>
+  );
+}
