@@ -4,6 +4,7 @@ import type { Duplex } from 'node:stream';
 import { Server } from 'socket.io';
 
 import type { ServerParts } from '../parts';
+import { serveChat } from './chat';
 import { startNudges } from './nudges';
 import { Relay } from './Relay';
 import { guardSessions } from './sessions';
@@ -34,7 +35,7 @@ export async function attachRealtime(server: HttpServer, parts: ServerParts): Pr
     allowRequest: (_request, answer) => answer(null, relay.isHearing),
   });
   const cutWires = trackWires(server);
-  const stops = [guardSessions(io, parts), startNudges(io, parts)];
+  const stops = [guardSessions(io, parts), startNudges(io, parts), serveChat(io, parts)];
 
   // A socket that stayed open would miss events unawares. One that is cut returns and catches up.
   relay.on('deaf', cutWires);

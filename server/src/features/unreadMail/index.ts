@@ -1,3 +1,5 @@
 import type { Feature } from '../feature';
+import { mailUnread } from './mailUnread';
+import { unsubscribeRoutes } from './unsubscribe';
 
-export const unreadMailFeature: Feature = {};
+export const unreadMailFeature: Feature = { openRoutes: unsubscribeRoutes, jobs: [mailUnread] };
