@@ -20,7 +20,7 @@ const FONTS = { NotoSans_400Regular, NotoSans_500Medium, NotoSans_700Bold, ...Io
 
 /** Holds the splash until fonts and storage are read, then shows the member's app or Welcome. */
 export function SessionGate(): ReactNode {
-  const { standing, controls, reopen } = useSessionLifecycle(useDevice());
+  const { standing, notice, controls, reopen } = useSessionLifecycle(useDevice());
   const [hasFonts, fontFault] = useFonts(FONTS);
   const isReady = standing !== 'opening' && (hasFonts || fontFault !== null);
 
@@ -34,7 +34,7 @@ export function SessionGate(): ReactNode {
       {typeof standing === 'object' ? (
         <MemberApp key={standing.tools.token} member={standing} />
       ) : (
-        <Surfaces>
+        <Surfaces notice={notice}>
           {standing === 'failed' ? <FaultSlate onRetry={reopen} /> : <SignedOutStack />}
         </Surfaces>
       )}

@@ -11,10 +11,10 @@ import { palette } from '@/constants/palette';
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
 /** Screens, sheets, dialogs and toasts. Made afresh for each member, so that none carries over. */
-export function Surfaces({ children }: PropsWithChildren): ReactNode {
+export function Surfaces({ notice, children }: PropsWithChildren<{ notice?: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ToastProvider>
+    <ToastProvider first={notice}>
       <FaultBoundary>
         <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
           <OverlayHost>

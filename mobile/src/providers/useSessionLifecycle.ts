@@ -9,7 +9,12 @@ import type { OpenMember } from './openMember';
 
 type Standing = OpenMember | 'opening' | 'signedOut' | 'failed';
 
-type Lifecycle = { standing: Standing; controls: SessionControls; reopen: () => Promise<void> };
+type Lifecycle = {
+  standing: Standing;
+  notice: string | undefined;
+  controls: SessionControls;
+  reopen: () => Promise<void>;
+};
 
 async function openStored(device: DeviceServices): Promise<Standing> {
   try {
@@ -23,6 +28,7 @@ async function openStored(device: DeviceServices): Promise<Standing> {
 
 export function useSessionLifecycle(device: DeviceServices): Lifecycle {
   const [standing, setStanding] = useState<Standing>('opening');
+  const [notice, setNotice] = useState<string>();
   const reopen = useCallback(() => openStored(device).then(setStanding), [device]);
 
   useEffect(() => void reopen(), [reopen]);
@@ -38,9 +44,12 @@ export function useSessionLifecycle(device: DeviceServices): Lifecycle {
     }
     return {
       begin: (signedIn) => change(() => writeSession(device, signedIn)),
-      end: () => change(() => eraseDevice(device)),
+      end(farewell) {
+        setNotice(farewell);
+        return change(() => eraseDevice(device));
+      },
     };
   }, [device, standing, reopen]);
 
-  return { standing, controls, reopen };
+  return { standing, notice, controls, reopen };
 }

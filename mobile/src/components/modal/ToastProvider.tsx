@@ -15,8 +15,11 @@ type Toast = { serial: number; message: string; action?: ToastAction };
 
 const SHOWN_MS = 7_000;
 
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const [toast, setToast] = useState<Toast | null>(null);
+export function ToastProvider({
+  first,
+  children,
+}: PropsWithChildren<{ first?: string }>): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(first ? { serial: 0, message: first } : null);
   const show = useCallback<ShowToast>((message, action) => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

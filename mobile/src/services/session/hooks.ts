@@ -10,8 +10,8 @@ import { sessionSlice } from './sessionSlice';
 
 export type SessionControls = {
   begin: (signedIn: SignedIn) => Promise<void>;
-  /** Wipes the device without asking. */
-  end: () => Promise<void>;
+  /** Wipes the device without asking. A notice is shown on Welcome afterwards. */
+  end: (notice?: string) => Promise<void>;
 };
 
 export const SessionControlsContext = createContext<SessionControls | null>(null);
