@@ -45,6 +45,7 @@ export function browserStandIns(phone: DeviceServices): Partial<DeviceServices> 
       erase: async () => localStorage.removeItem(TOKEN_KEY),
     },
     files: browserFiles,
+    shareMessage: (message) => navigator.clipboard.writeText(message),
     printer: browserPrinter,
     photoShelf: browserPhotoShelf,
     MomentPicker: BrowserMomentPicker,

@@ -19,6 +19,7 @@ export type DeviceServices = {
   tokens: TokenStore;
   newId: () => string;
   files: FileSharer;
+  shareMessage: (message: string) => Promise<unknown>;
   printer: Printer;
   photoShelf: PhotoShelf;
   MomentPicker: ComponentType<MomentPickerProps>;

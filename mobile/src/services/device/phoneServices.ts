@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Share } from 'react-native';
 
 import type { DeviceLocale } from '@/types/locale';
 
@@ -29,6 +30,7 @@ export function phoneServices(apiUrl: string): DeviceServices {
     tokens: secureTokens,
     newId: randomUUID,
     files: phoneFiles,
+    shareMessage: (message) => Share.share({ message }),
     printer: phonePrinter,
     photoShelf: phonePhotoShelf,
     MomentPicker: PhoneMomentPicker,
