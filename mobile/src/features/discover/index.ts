@@ -1,2 +1,4 @@
-export const DiscoverySettings = (): null => null;
-export const DiscoverScreen = (): null => null;
+export { DiscoverySettings } from './components/DiscoverySettings';
+export { useSituationLine } from './hooks/useSituationLine';
+export { DiscoverScreen } from './screens/DiscoverScreen';
+export { SituationScreen } from './screens/SituationScreen';

@@ -1,6 +1,5 @@
 export { LiveConnection } from './components/LiveConnection';
-
-export const MessagesScreen = (): null => null;
-export const ConversationScreen = (): null => null;
-export const MessageSettings = (): null => null;
-export const useUnreadCount = (): number => 0;
+export { MessageSettings } from './components/MessageSettings';
+export { useUnreadCount } from './hooks/useInbox';
+export { ConversationScreen } from './screens/ConversationScreen';
+export { MessagesScreen } from './screens/MessagesScreen';

@@ -1,3 +1,4 @@
-import { composer } from './messages';
+import { discover } from './discover';
+import { composer, messages } from './messages';
 
-export const messagesStrings = { composer };
+export const messagesStrings = { composer, messages, discover };
