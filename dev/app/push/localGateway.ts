@@ -1,5 +1,10 @@
+import { Platform } from 'react-native';
+
 import type { PushGateway } from '@/services/push/PushGateway';
 
-export function createLocalGateway(): PushGateway | undefined {
-  return undefined;
+import { createBrowserGateway } from './browserGateway';
+import { createPhoneGateway } from './phoneGateway';
+
+export function createLocalGateway(): PushGateway {
+  return Platform.OS === 'web' ? createBrowserGateway() : createPhoneGateway();
 }

@@ -1,2 +1,2 @@
-export const PlanScreen = (): null => null;
-export const PinnedCard = (): null => null;
+export { PinnedCard } from './components/PinnedCard';
+export { PlanScreen } from './screens/PlanScreen';

@@ -1,3 +1,4 @@
-export const DueReminders = (): null => null;
-export const ReminderScheduler = (): null => null;
-export const ReminderSettings = (): null => null;
+export { DeliveryNotice } from './components/DeliveryNotice';
+export { DueReminders } from './components/DueReminders';
+export { ReminderScheduler } from './components/ReminderScheduler';
+export { ReminderSettings } from './components/ReminderSettings';

@@ -10,6 +10,8 @@ export type LocalReminder = {
 
 export type ReceivedPush = { link: string; tapped: boolean };
 
+export type PushPermission = 'granted' | 'refused' | 'unasked';
+
 /** How reminders leave the app. With none handed in, they show in the app alone. */
 export interface PushGateway {
   /**
@@ -19,9 +21,9 @@ export interface PushGateway {
   register(options: {
     ask: boolean;
     saveToken: (device: { token: string; platform: string }) => Promise<void>;
-  }): Promise<'granted' | 'refused' | 'unasked'>;
+  }): Promise<PushPermission>;
   /** Returns a function that stops listening. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
-  /** Replaces everything that was scheduled. */
-  scheduleLocal(reminders: LocalReminder[]): Promise<void>;
+  /** Replaces everything that was scheduled. `withdrawShown` also clears what has been delivered. */
+  scheduleLocal(reminders: LocalReminder[], options?: { withdrawShown?: boolean }): Promise<void>;
 }

@@ -9,4 +9,5 @@ export type PlanRoutes = {
   Help: { topic?: 'grief' } | undefined;
   Article: { id: string };
   ChecklistItem: ChecklistPlace;
+  TaskEditor: { taskId?: string } | undefined;
 };

@@ -1,5 +1,7 @@
 import { checklist } from './checklist';
 import { help } from './help';
 import { pins, plan, resources } from './plan';
+import { reminders } from './reminders';
+import { tasks } from './tasks';
 
-export const planStrings = { plan, checklist, resources, pins, help };
+export const planStrings = { plan, checklist, resources, pins, tasks, reminders, help };

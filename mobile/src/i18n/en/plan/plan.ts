@@ -5,7 +5,6 @@ export const plan = {
   notFetchedBody: 'Once you’ve been online, the checklist and articles stay here to read any time.',
   gone: 'This is no longer here',
   goneBody: 'Everything else is in the Plan tab.',
-  whatMatters: 'What matters to {{name}}',
   whatMattersDetail: 'Favourite things, and the signs you’ll watch for',
   ourPlan: 'Our plan as a PDF',
   ourPlanDetail: 'Your notes and wishes, for family or the clinic',
