@@ -1,4 +1,5 @@
 import { compareText, shiftDay } from '../days';
+import type { Reminder } from '../plan/reminder';
 import { doseSlots } from './doses';
 import type { CareLog } from './doses';
 import { homeMoment, HOUR_MS, instantAtHome } from './homeClock';
@@ -6,15 +7,6 @@ import type { PetAtHome } from './homeClock';
 import { MOST_DAYS_APART } from './schedule';
 
 type RemindedPet = PetAtHome & { id: string; name: string; isOwn: boolean };
-
-/** Medicines that are due together share one reminder. */
-export type DoseReminder = {
-  id: string;
-  at: string;
-  petId: string;
-  petName: string;
-  medicineNames: string[];
-};
 
 /** A carer's phone hears of a death only when it next syncs, so it never plans further than this. */
 export const CARER_HORIZON_MS = 48 * HOUR_MS;
@@ -26,7 +18,7 @@ function remindersOf(
   care: Omit<CareLog, 'pet'>,
   now: number,
   most: number,
-): DoseReminder[] {
+): Reminder[] {
   const medicines = care.medicines.filter(({ petId }) => petId === pet.id);
   if (pet.passedOn || medicines.length === 0) return [];
   const log = { pet, medicines, doses: care.doses.filter(({ petId }) => petId === pet.id) };
@@ -44,21 +36,21 @@ function remindersOf(
       if (at > now && at <= horizon) namesAt.set(at, [...(namesAt.get(at) ?? []), slot.name]);
     }
   }
-  return [...namesAt].map(([time, medicineNames]) => ({
+  return [...namesAt].map(([time, names]) => ({
     id: `dose:${pet.id}:${time}`,
     at: new Date(time).toISOString(),
     petId: pet.id,
-    petName: pet.name,
-    medicineNames,
+    kind: 'dose',
+    subject: names.join(', '),
   }));
 }
 
-/** The soonest doses after `now` that nobody has recorded, across every living pet. */
+/** The soonest doses after `now` that nobody has recorded. Those of a pet that fall together share one. */
 export function comingDoseReminders(
   { pets, ...care }: { pets: readonly RemindedPet[] } & Omit<CareLog, 'pet'>,
   now: number,
   most: number,
-): DoseReminder[] {
+): Reminder[] {
   return pets
     .flatMap((pet) => remindersOf(pet, care, now, most))
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id))

@@ -1,7 +1,7 @@
-import { compareText, eachDay } from '../days';
+import { compareText, eachDay, shiftDay } from '../days';
 import type { Day, DayRange } from '../days';
 import type { RecordOf } from '../sync/kinds';
-import { homeMoment, HOUR_MS } from './homeClock';
+import { homeMoment, HOUR_MS, instantAtHome } from './homeClock';
 import type { PetAtHome } from './homeClock';
 import type { DoseOutcome } from './kinds';
 import { compareNames, scheduleOn } from './medicines';
@@ -29,6 +29,8 @@ export type DoseSlot<Row extends Dose = Dose> = Pick<Dose, 'medicineId' | 'name'
 export type DoseTally = Record<'due' | 'missed' | DoseOutcome, number>;
 
 const GRACE_MS = HOUR_MS;
+const EVENING = '17:00';
+const SMALL_HOURS_END = '05:00';
 
 export const compareEntries = (a: { at: string; id: string }, b: typeof a): number =>
   compareText(a.at, b.at) || compareText(a.id, b.id);
@@ -69,6 +71,16 @@ export function doseSlots<Row extends Dose>(
   return [...slots.values()].sort(
     (a, b) => compareText(a.day + a.time, b.day + b.time) || compareNames(a, b),
   );
+}
+
+/** When a dose was given, from the time alone. An evening dose in the small hours was a late one. */
+export function doseInstant(
+  pet: PetAtHome,
+  { day, dueTime }: { day: Day; dueTime?: string | null },
+  time: string,
+): number {
+  const isAfterMidnight = (dueTime ?? '') >= EVENING && time < SMALL_HOURS_END;
+  return instantAtHome(pet.timeZone, { day: shiftDay(day, isAfterMidnight ? 1 : 0), time });
 }
 
 /** If anyone gave the dose, it was given, whatever else was recorded. */

@@ -18,6 +18,7 @@ import { defineKind } from '../sync/defineKind';
 import { scheduleSchema } from './schedule';
 
 export const DOSE_OUTCOMES = ['given', 'skipped', 'refused'] as const;
+export const MEASURE_KINDS = ['weight', 'breathing', 'symptom'] as const;
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export const SYMPTOMS = [
   'vomiting',
@@ -32,11 +33,13 @@ export const SYMPTOMS = [
 ] as const;
 
 export type DoseOutcome = (typeof DOSE_OUTCOMES)[number];
+export type MeasureKind = (typeof MEASURE_KINDS)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
-export const MOST_WEIGHT = 3_000;
-export const MOST_BREATHS = 300;
-export const WEIGHT_PROBLEM = 'Please enter a weight above 0 and up to 3000, such as 4.2.';
+const LEAST_WEIGHT = 0.001;
+const MOST_WEIGHT = 3_000;
+const MOST_BREATHS = 300;
+const WEIGHT_PROBLEM = 'Please enter a weight above 0 and up to 3000, such as 4.2.';
 
 const MOST_EARLIER_SCHEDULES = 500;
 
@@ -87,7 +90,7 @@ export const careKinds = {
     key: entryKey,
     content: object({
       value: number()
-        .moreThan(0, WEIGHT_PROBLEM)
+        .min(LEAST_WEIGHT, WEIGHT_PROBLEM)
         .max(MOST_WEIGHT, WEIGHT_PROBLEM)
         .required(WEIGHT_PROBLEM),
       unit: choice(WEIGHT_UNITS),

@@ -37,3 +37,18 @@ export function breathingSeries(
     .sort(compareEntries)
     .map(({ day, rate }) => ({ day, value: rate }));
 }
+
+/** Round values for a chart's side, lowest first, that take in every one of `values`. */
+export function ticksAround(values: readonly number[]): number[] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  // A tight scale would make a wobble of the scales look like a fall.
+  const margin = Math.max((high - low) * 0.05, high * 0.025);
+  const rough = (high - low + 2 * margin) / 4;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = power * [1, 2, 5, 10].find((each) => each * power >= rough)!;
+  const first = Math.max(0, Math.floor((low - margin) / step));
+  const last = Math.ceil((high + margin) / step);
+  return Array.from({ length: last - first + 1 }, (_, index) =>
+    Number(((first + index) * step).toPrecision(6)),
+  );
+}

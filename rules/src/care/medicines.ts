@@ -1,7 +1,7 @@
 import { compareText, shiftDay } from '../days';
 import type { Day, DayRange } from '../days';
 import type { RecordOf } from '../sync/kinds';
-import { isRunning, tidySchedule } from './schedule';
+import { isRunning, tidySchedule, timesOn } from './schedule';
 import type { Schedule } from './schedule';
 
 export type Medicine = RecordOf<'medicine'>;
@@ -13,6 +13,10 @@ type Scheduled = Pick<Medicine, 'schedule' | 'earlier'>;
 const NEVER = '9999-12-31';
 
 const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
+
+function isSameSchedule(a: Schedule, b: Schedule): boolean {
+  return JSON.stringify(tidySchedule(a)) === JSON.stringify(tidySchedule(b));
+}
 
 export function compareNames(a: { name: string }, b: { name: string }): number {
   return compareText(a.name.toLowerCase(), b.name.toLowerCase());
@@ -33,14 +37,29 @@ export function currentMedicines<Row extends Medicine>(medicines: readonly Row[]
  * day in the past reaches back, since it says that nothing was due after it.
  */
 export function reschedule(medicine: Scheduled, wanted: Schedule, from: Day): Scheduled {
-  const [replaced, schedule] = [tidySchedule(medicine.schedule), tidySchedule(wanted)];
-  if (JSON.stringify(replaced) === JSON.stringify(schedule)) {
-    return { schedule, earlier: medicine.earlier };
-  }
+  const schedule = tidySchedule(wanted);
+  if (isSameSchedule(medicine.schedule, wanted)) return { schedule, earlier: medicine.earlier };
   const until = earlierOf(shiftDay(from, -1), schedule.endsOn ?? NEVER);
   const last = { ...scheduleOn(medicine, until), until };
   const before = medicine.earlier.filter((each) => each.until < until);
   return { schedule, earlier: [...before, last] };
+}
+
+/** Whether a new schedule would ask again, at another time, for a dose already recorded that day. */
+export function couldRepeatDose(
+  medicine: Medicine,
+  wanted: Schedule,
+  day: Day,
+  doses: readonly RecordOf<'dose'>[],
+): boolean {
+  const [before, after] = [timesOn(scheduleOn(medicine, day), day), timesOn(wanted, day)];
+  const isLeftOut = ({ medicineId, dueTime, ...dose }: RecordOf<'dose'>): boolean =>
+    medicineId === medicine.id && dose.day === day && !after.includes(dueTime ?? '');
+  return (
+    !isSameSchedule(medicine.schedule, wanted) &&
+    after.some((time) => !before.includes(time)) &&
+    doses.some(isLeftOut)
+  );
 }
 
 /** The unbroken stretches in which a medicine was in use, oldest first. */

@@ -1,7 +1,7 @@
-import { object } from 'yup';
+import { number, object } from 'yup';
 import type { InferType } from 'yup';
 
-import { daysBetween } from '../days';
+import { daysBetween, shiftDay } from '../days';
 import type { Day } from '../days';
 import { choice, clockTime, day, flag, list, wholeNumber } from '../input/fields';
 
@@ -14,23 +14,23 @@ const isDistinct = (items?: unknown[]): boolean => !items || new Set(items).size
 export const scheduleSchema = object({
   repeat: choice(REPEATS),
   /** On the clock of the pet's home. */
-  times: list(clockTime(), MOST_TIMES_A_DAY)
-    .test('distinct', 'Please list each time once.', isDistinct)
-    .test('some', 'Please add a time.', (times, { parent }) =>
-      parent.repeat === 'as_needed' ? true : times?.length !== 0,
-    ),
+  times: list(clockTime(), MOST_TIMES_A_DAY).when('repeat', {
+    is: 'as_needed',
+    otherwise: (times) =>
+      times.min(1, 'Please choose a time.').test('distinct', 'Please list each time once.', isDistinct),
+  }),
   /** 0 is Sunday. */
   weekdays: list(wholeNumber(0, 6), 7)
     .test('distinct', 'Please choose each day once.', isDistinct)
-    .test('some', 'Please choose at least one day.', (weekdays, { parent }) =>
-      parent.repeat === 'weekdays' ? weekdays?.length !== 0 : true,
-    ),
+    .when('repeat', { is: 'weekdays', then: (days) => days.min(1, 'Please choose a day.') }),
   /** Counted from `startsOn`. */
-  everyDays: wholeNumber(1, MOST_DAYS_APART)
+  everyDays: number()
     .nullable()
-    .test('given', 'Please say how many days apart.', (days, { parent }) =>
-      parent.repeat === 'interval' ? days !== null : true,
-    ),
+    .defined('This is needed.')
+    .when('repeat', {
+      is: 'interval',
+      then: () => wholeNumber(1, MOST_DAYS_APART, 'Please say how many days apart.'),
+    }),
   startsOn: day(),
   endsOn: day()
     .nullable()
@@ -60,6 +60,16 @@ export function isRunning(schedule: Schedule, on: Day): boolean {
 /** The times at which a schedule has a dose on a day. */
 export function timesOn(schedule: Schedule, on: Day): readonly string[] {
   return isRunning(schedule, on) && fallsOn(schedule, on) ? schedule.times : [];
+}
+
+/** The first few days, within a year of `from`, on which something is due. */
+export function nextDueDays(schedule: Schedule, from: Day, most: number): Day[] {
+  const days: Day[] = [];
+  for (let ahead = 0; ahead <= MOST_DAYS_APART && days.length < most; ahead += 1) {
+    const on = shiftDay(from, ahead);
+    if (timesOn(schedule, on).length > 0) days.push(on);
+  }
+  return days;
 }
 
 /** In order, and without what its way of repeating doesn't use, so that equal schedules look equal. */

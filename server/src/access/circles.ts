@@ -1,8 +1,9 @@
 import { Refusal } from '@sunpatch/rules/refusals';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queries } from '../db/connect';
 import { streamMembers } from '../features/sync/tables';
+import { blockedEitherWay } from './blocks';
 import { requirePet } from './streams';
 
 /** A member's place with a pet, present or ended. */
@@ -16,6 +17,15 @@ export async function findPlace(
     .from(streamMembers)
     .where(and(eq(streamMembers.memberId, memberId), eq(streamMembers.streamId, petId)));
   return place;
+}
+
+export async function mayShareCircle(
+  db: Queries,
+  ownerId: string,
+  inviteeId: string,
+): Promise<boolean> {
+  const blocked = await db.execute(sql`select 1 where ${blockedEitherWay(ownerId, inviteeId)}`);
+  return blocked.rowCount === 0;
 }
 
 /** The owner may remove anyone else, and a carer themselves, again if the first reply was lost. */

@@ -1,3 +1,4 @@
-import type { HeldPet } from '@/features/pets';
+export { DoubleDoseNotices, selectDoseReminders } from '@/features/doses';
 
-export const TodaysCare = (_props: { pet: HeldPet }): null => null;
+export { CareShortcuts } from './components/CareShortcuts';
+export { TodaysCare } from './components/TodaysCare';

@@ -3,7 +3,7 @@ import { Refusal } from '@sunpatch/rules/refusals';
 import type { RefusalCode } from '@sunpatch/rules/refusals';
 import { and, eq, gt } from 'drizzle-orm';
 
-import { findPlace } from '../../access/circles';
+import { findPlace, mayShareCircle } from '../../access/circles';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/connect';
 import type { ServerParts } from '../../parts';
@@ -51,6 +51,9 @@ async function join(tx: Queries, memberId: string, codeHash: string): Promise<st
   if (!ownerId || acceptedBy || isOutdated) throw refuse('wrong_code', NO_SUCH_CODE);
   if (isIn)
     throw refuse('conflict', 'You already care for this pet. The code is for someone else.');
+  if (!(await mayShareCircle(tx, ownerId, memberId))) {
+    throw refuse('blocked', 'You can’t join this member’s care circle.');
+  }
   if (!(await hasRoomForPet(tx, memberId, 'carer'))) {
     throw refuse('conflict', `An account can help with up to ${MOST_PETS} pets.`);
   }

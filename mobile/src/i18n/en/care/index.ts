@@ -1,3 +1,13 @@
 import { circle } from './circle';
+import { doses } from './doses';
+import { measures, symptoms } from './measures';
+import { medicines } from './medicines';
 
-export const careStrings = { circle };
+const care = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}}, {{time}}',
+  notYet: 'That time hasn’t come yet.',
+};
+
+export const careStrings = { care, circle, doses, measures, medicines, symptoms };

@@ -1,0 +1,80 @@
+import { instantAtHome } from '@sunpatch/rules/care/homeClock';
+import { DOSE_OUTCOMES } from '@sunpatch/rules/care/kinds';
+import type { DoseOutcome } from '@sunpatch/rules/care/kinds';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '@/components/common/ActionButton';
+import { Copy } from '@/components/common/Copy';
+import { Tag } from '@/components/common/Tag';
+import { Inline } from '@/components/layout/Stack';
+import { space } from '@/constants/measures';
+import type { HeldPet } from '@/features/pets';
+import { useDevice } from '@/services/device/DeviceServices';
+import { useSync } from '@/sync';
+
+import type { Slot } from '../hooks/useDosesOfDay';
+import { DoseTile } from './DoseTile';
+
+type Props = {
+  pet: HeldPet;
+  slot: Slot;
+  /** Its time, as the list words it. */
+  when: string;
+  /** A past dose is filled in afterwards, and so is taken to have been on time. */
+  standing: 'past' | 'due' | 'later';
+};
+
+export function SlotTile({ pet, slot, when, standing }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { newId } = useDevice();
+  const sync = useSync();
+  const named = t('doses.named', { name: slot.name, when });
+  const givenLook = standing === 'due' ? 'primary' : 'soft';
+
+  function record(outcome: DoseOutcome): Promise<void> {
+    const at = standing === 'past' ? new Date(instantAtHome(pet.timeZone, slot)) : new Date();
+    const entry = { petId: pet.id, id: newId(), dueTime: slot.time, at: at.toISOString() };
+    return sync.save('dose', { ...slot, ...entry, outcome });
+  }
+
+  const buttons = DOSE_OUTCOMES.map((outcome) => {
+    const action = t(`doses.outcomes.${outcome}`);
+    const isGiven = outcome === 'given';
+    return (
+      <ActionButton
+        key={outcome}
+        small
+        grow={isGiven}
+        variant={isGiven ? givenLook : 'link'}
+        label={action}
+        aria-label={t('doses.action', { action, dose: named })}
+        onPress={() => record(outcome)}
+      />
+    );
+  });
+
+  return (
+    <DoseTile
+      pet={pet}
+      of={slot}
+      named={named}
+      tag={
+        slot.records.length > 1 && (
+          <Tag tone="difficult" glyph="alert-circle" label={t('doses.recordedTwice')} />
+        )
+      }
+    >
+      {slot.records.length === 0 && (
+        <Inline wrap style={styles.choices}>
+          {pet.status === 'living' ? buttons : <Copy variant="quiet">{t('doses.notRecorded')}</Copy>}
+        </Inline>
+      )}
+    </DoseTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { marginTop: space.small, marginBottom: space.small + space.hair },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NumberField } from '@/components/form/NumberField';
+
+import { useMeasureForm } from '../hooks/useMeasureForm';
+import type { EditorProps } from '../hooks/useMeasureForm';
+import { BreathCounter } from './BreathCounter';
+import { AboveLimitCallout } from './BreathingLimit';
+import { EntryPage } from './EntryPage';
+
+export function BreathingEditor({ pet, entry }: EditorProps<'breathing'>): ReactNode {
+  const { t } = useTranslation();
+  const editor = useMeasureForm('breathing', { pet, entry }, { rate: entry?.rate ?? null });
+  const { control, setValue } = editor.form;
+  const rate = useWatch({ control, name: 'rate' });
+
+  return (
+    <EntryPage {...editor} pet={pet} title={t('measures.breathing.of', { name: pet.name })}>
+      {!entry && (
+        <BreathCounter
+          petName={pet.name}
+          onRate={(counted) => setValue('rate', counted, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+      <NumberField
+        control={control}
+        name="rate"
+        label={t('measures.breathing.rate')}
+        hint={entry ? undefined : t('measures.breathing.rateHint')}
+      />
+      <AboveLimitCallout petId={pet.id} rate={rate} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,2 @@
+export { MeasureEditorScreen } from './screens/MeasureEditorScreen';
+export { MeasuresScreen } from './screens/MeasuresScreen';
