@@ -17,7 +17,9 @@ export const scheduleSchema = object({
   times: list(clockTime(), MOST_TIMES_A_DAY).when('repeat', {
     is: 'as_needed',
     otherwise: (times) =>
-      times.min(1, 'Please choose a time.').test('distinct', 'Please list each time once.', isDistinct),
+      times
+        .min(1, 'Please choose a time.')
+        .test('distinct', 'Please list each time once.', isDistinct),
   }),
   /** 0 is Sunday. */
   weekdays: list(wholeNumber(0, 6), 7)

@@ -12,7 +12,11 @@ export const CHECK_INS = 'checkIns';
  * Fetches when the others last synced. After a sync that left nothing unsent, it also tells them
  * of this one. Resolves to whether the server answered.
  */
-export function swapCheckIns({ justSynced }: { justSynced: boolean }): MemberThunk<Promise<boolean>> {
+export function swapCheckIns({
+  justSynced,
+}: {
+  justSynced: boolean;
+}): MemberThunk<Promise<boolean>> {
   return async (dispatch, getState, { client }) => {
     const state = getState();
     const isAllSent = selectCircle(state).every(

@@ -1,7 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { comingDoseReminders } from '@sunpatch/rules/care/doseReminders';
 import { localDay, shiftDay } from '@sunpatch/rules/days';
-import { MOST_REMINDERS } from '@sunpatch/rules/plan/reminders';
 
 import { selectPets } from '@/features/pets';
 import type { MemberState } from '@/services/store';
@@ -17,9 +16,9 @@ export const selectDoseReminders = createSelector(
     (state: MemberState, now: number) =>
       selectRecords(state, 'dose', { from: shiftDay(localDay(new Date(now)), -DAYS_BACK) }),
     (_state: MemberState, now: number) => now,
+    (_state: MemberState, _now: number, most: number) => most,
   ],
-  (pets, medicines, doses, now) =>
-    comingDoseReminders({ pets, medicines, doses }, now, MOST_REMINDERS),
+  (pets, medicines, doses, now, most) => comingDoseReminders({ pets, medicines, doses }, now, most),
   // The default would keep a list for every minute that passes.
-  { memoize: lruMemoize, memoizeOptions: { maxSize: 2 } },
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

@@ -51,7 +51,11 @@ function CirclePage({ pet }: { pet: HeldPet }): ReactNode {
         />
       )}
       {invites.length > 0 && <OpenCodes petId={petId} invites={invites} />}
-      <Callout tone="blue" glyph="lock-closed-outline" message={t('circle.whoDoesWhat', { name })} />
+      <Callout
+        tone="blue"
+        glyph="lock-closed-outline"
+        message={t('circle.whoDoesWhat', { name })}
+      />
       {isOwn && others.length > 0 && (
         <ActionButton
           variant="link"

@@ -84,7 +84,9 @@ export function DoseList({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
         </Group>
       )}
       {groups.length + unscheduled.length === 0 && (
-        <Copy variant="quiet">{t(isPast || !isLiving ? 'doses.noneThatDay' : 'doses.noneToday')}</Copy>
+        <Copy variant="quiet">
+          {t(isPast || !isLiving ? 'doses.noneThatDay' : 'doses.noneToday')}
+        </Copy>
       )}
     </Stack>
   );

@@ -20,7 +20,13 @@ type Props = PropsWithChildren<{
 }>;
 
 /** A medicine in the day's list, with what was recorded and then what can be. */
-export function DoseTile({ pet, of: { name, amount, records }, named, tag, children }: Props): ReactNode {
+export function DoseTile({
+  pet,
+  of: { name, amount, records },
+  named,
+  tag,
+  children,
+}: Props): ReactNode {
   return (
     <Card tone="outline" testID="dose" style={styles.tile}>
       <Inline spread wrap style={styles.heading}>

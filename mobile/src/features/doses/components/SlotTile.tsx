@@ -68,7 +68,11 @@ export function SlotTile({ pet, slot, when, standing }: Props): ReactNode {
     >
       {slot.records.length === 0 && (
         <Inline wrap style={styles.choices}>
-          {pet.status === 'living' ? buttons : <Copy variant="quiet">{t('doses.notRecorded')}</Copy>}
+          {pet.status === 'living' ? (
+            buttons
+          ) : (
+            <Copy variant="quiet">{t('doses.notRecorded')}</Copy>
+          )}
         </Inline>
       )}
     </DoseTile>

@@ -25,7 +25,10 @@ const DAYS_LOOKED_BACK = 7;
 export function useDosesOfDay(pet: HeldPet, day: Day): DosesOfDay {
   const petId = pet.id;
   const { records: medicines } = useRecords('medicine', { petId });
-  const { records: doses, ready } = useRecords('dose', { petId, ...lastDays(DAYS_LOOKED_BACK, day) });
+  const { records: doses, ready } = useRecords('dose', {
+    petId,
+    ...lastDays(DAYS_LOOKED_BACK, day),
+  });
   const slots = doseSlots({ pet, medicines, doses }, { from: shiftDay(day, -1), to: day });
 
   const unscheduled = doses.filter(({ dueTime }) => dueTime === null).sort(compareEntries);

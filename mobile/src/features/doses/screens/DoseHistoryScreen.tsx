@@ -32,7 +32,13 @@ export function DoseHistoryScreen({ route }: StackProps<'DoseHistory'>): ReactNo
     <Page title={t('doses.history')}>
       <Inline style={styles.pager}>
         <Stack fill>
-          <MomentBox mode="day" label={t('doses.day')} latest={lastDay} value={day} onChange={setDay} />
+          <MomentBox
+            mode="day"
+            label={t('doses.day')}
+            latest={lastDay}
+            value={day}
+            onChange={setDay}
+          />
         </Stack>
         <Inline style={styles.steps}>
           <GlyphButton

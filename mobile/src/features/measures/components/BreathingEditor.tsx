@@ -21,7 +21,9 @@ export function BreathingEditor({ pet, entry }: EditorProps<'breathing'>): React
       {!entry && (
         <BreathCounter
           petName={pet.name}
-          onRate={(counted) => setValue('rate', counted, { shouldDirty: true, shouldValidate: true })}
+          onRate={(counted) =>
+            setValue('rate', counted, { shouldDirty: true, shouldValidate: true })
+          }
         />
       )}
       <NumberField

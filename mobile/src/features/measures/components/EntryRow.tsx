@@ -44,7 +44,8 @@ export function EntryRow({ pet, kind, entry, title, note, tag }: Props): ReactNo
   const edit: SheetChoice = {
     glyph: 'create-outline',
     title: t('common.edit'),
-    onPress: () => navigation.navigate('MeasureEditor', { petId: pet.id, kind, entry: { day, id } }),
+    onPress: () =>
+      navigation.navigate('MeasureEditor', { petId: pet.id, kind, entry: { day, id } }),
   };
   const remove: SheetChoice = {
     glyph: 'trash-outline',

@@ -11,7 +11,6 @@ import { Waiting } from '@/components/common/Waiting';
 import { Inline, Stack } from '@/components/layout/Stack';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
-import type { Saved } from '@/sync';
 
 import { SPANS } from '../hooks/useMeasureHistory';
 import type { MeasureEntry, MeasureHistory } from '../hooks/useMeasureHistory';
@@ -21,7 +20,7 @@ import type { EntryWords } from './EntryRow';
 type Props<Kind extends MeasureKind> = {
   pet: HeldPet;
   history: MeasureHistory<Kind>;
-  wordsOf: (entry: Saved<Kind>) => EntryWords;
+  wordsOf: (entry: MeasureEntry<Kind>) => EntryWords;
   summary?: ReactNode;
   chart?: ReactNode;
   /** Shown even while there are no entries. */
@@ -68,11 +67,9 @@ export function HistoryList<Kind extends MeasureKind>({
   return (
     <FlashList
       tabIndex={0}
-      data={entries as MeasureEntry[]}
+      data={entries}
       keyExtractor={({ day, id }) => day + id}
-      renderItem={({ item }) => (
-        <EntryRow pet={pet} kind={kind} entry={item} {...wordsOf(item as Saved<Kind>)} />
-      )}
+      renderItem={({ item }) => <EntryRow pet={pet} kind={kind} entry={item} {...wordsOf(item)} />}
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.list}
       ListHeaderComponent={

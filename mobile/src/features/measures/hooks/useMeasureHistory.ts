@@ -14,14 +14,16 @@ export const SPANS = ['month', 'halfYear', 'all'] as const;
 
 type Span = (typeof SPANS)[number];
 
-export type MeasureEntry = Saved<MeasureKind>;
+export type MeasureEntry<Kind extends MeasureKind = MeasureKind> = {
+  [Each in MeasureKind]: Saved<Each>;
+}[Kind];
 
 export type MeasureHistory<Kind extends MeasureKind> = {
   kind: Kind;
   span: Span;
   setSpan: (span: Span) => void;
   /** Newest first. */
-  entries: Saved<Kind>[];
+  entries: MeasureEntry<Kind>[];
   /** From the first of those entries to the last. */
   range: DayRange;
   hasOlder: boolean;
@@ -44,13 +46,12 @@ export function useMeasureHistory<Kind extends MeasureKind>(
   const isAllOld = (months.at(-1) ?? today) <= monthOf(startOf('halfYear'));
   const span = chosen ?? (isAllOld ? 'all' : 'halfYear');
   const from = startOf(span);
-  const { records, ready } = useRecords(kind, { petId: pet.id, from });
-  const entries = useMemo(
-    () => [...(records as readonly MeasureEntry[])].sort((a, b) => compareEntries(b, a)),
-    [records],
-  );
+  const { records, ready } = useRecords<MeasureKind>(kind, { petId: pet.id, from });
+  const entries = useMemo(() => [...records].sort((a, b) => compareEntries(b, a)), [records]);
   const hasUnsent = useMemberSelector((state) =>
-    selectOutbox(state).some((each) => each.kind === kind && each.key.petId === pet.id && each.content),
+    selectOutbox(state).some(
+      (each) => each.kind === kind && each.key.petId === pet.id && each.content,
+    ),
   );
   const days = entries.map(({ day }) => day).sort();
 
@@ -58,7 +59,7 @@ export function useMeasureHistory<Kind extends MeasureKind>(
     kind,
     span,
     setSpan,
-    entries: entries as Saved<Kind>[],
+    entries: entries as MeasureEntry<Kind>[],
     range: { from: days[0] ?? today, to: days.at(-1) ?? today },
     hasOlder: hasUnsent || months.some((month) => month <= monthOf(from)),
     ready,

@@ -27,7 +27,11 @@ export function MeasureEditorScreen({ route }: StackProps<'MeasureEditor'>): Rea
   if (pet.status === 'living') return <Editor pet={pet} entry={entry} />;
   return (
     <Page title={t('measures.title')}>
-      <Callout tone="remembered" glyph="leaf" message={t('assessment.closed', { name: pet.name })} />
+      <Callout
+        tone="remembered"
+        glyph="leaf"
+        message={t('assessment.closed', { name: pet.name })}
+      />
     </Page>
   );
 }

@@ -18,7 +18,11 @@ type Writes = {
   save: (values: MedicineValues, from: Day) => Promise<void>;
 };
 
-export function useMedicineWrites(pet: HeldPet, medicine: Medicine | undefined, today: Day): Writes {
+export function useMedicineWrites(
+  pet: HeldPet,
+  medicine: Medicine | undefined,
+  today: Day,
+): Writes {
   const { newId } = useDevice();
   const sync = useSync();
   const { records: todays } = useRecords('dose', { petId: pet.id, from: today, to: today });

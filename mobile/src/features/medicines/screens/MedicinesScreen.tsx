@@ -40,7 +40,9 @@ export function MedicinesScreen({ route, navigation }: StackProps<'Medicines'>):
   const pet = usePet(petId);
   const { today } = useHomeClock(pet?.timeZone);
   const medicines = [...useRecords('medicine', { petId }).records].sort(compareNames);
-  const hasDoses = useMemberSelector((state) => selectStoredMonths(state, 'dose', petId).length > 0);
+  const hasDoses = useMemberSelector(
+    (state) => selectStoredMonths(state, 'dose', petId).length > 0,
+  );
   if (!pet) return <PetGone />;
 
   const canEdit = mayEditMedicines(pet);
