@@ -4,9 +4,11 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
 
 import { NOW } from '../../db/columns';
+import type { Queries } from '../../db/connect';
 import type { ServerParts } from '../../parts';
 import { refundAllowances, spendAllowance } from '../allowances/spend';
 import type { Allowance } from '../allowances/spend';
+import { allowanceUses } from '../allowances/tables';
 import { emailedCodes } from './tables';
 
 const MOST_TRIES = 5;
@@ -17,6 +19,17 @@ const HOURLY: Allowance = { name: 'code_hourly', most: 5, hours: 1, refusal };
 const DAILY: Allowance = { name: 'code_daily', most: 15, hours: 24, refusal };
 const PER_CLIENT: Allowance = { name: 'code_client', most: 100, hours: 1, refusal };
 
+const PURPOSES = {
+  signIn: { subject: 'Your Sunpatch code', opening: 'Your Sunpatch code is' },
+  deletion: {
+    subject: 'Your code to delete your Sunpatch account',
+    opening: 'The code that deletes your Sunpatch account for good is',
+  },
+};
+
+/** A code does only what its email said that it would. */
+type Purpose = keyof typeof PURPOSES;
+
 function keyedHash({ settings }: ServerParts, text: string): string {
   return createHmac('sha256', settings.AUTH_SECRET).update(text).digest('hex');
 }
@@ -25,11 +38,16 @@ function wrongCode(message: string): Refusal {
   return new Refusal('wrong_code', message, { fields: { code: message } });
 }
 
-export async function sendCode(parts: ServerParts, email: string, client: string): Promise<void> {
+export async function sendCode(
+  parts: ServerParts,
+  email: string,
+  client: string,
+  purpose: Purpose = 'signIn',
+): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const emailHash = keyedHash(parts, email);
   const fresh = {
-    codeHash: keyedHash(parts, `${email} ${code}`),
+    codeHash: keyedHash(parts, `${purpose} ${email} ${code}`),
     tries: 0,
     expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
   };
@@ -47,11 +65,12 @@ export async function sendCode(parts: ServerParts, email: string, client: string
     return spent;
   });
 
+  const { subject, opening } = PURPOSES[purpose];
   try {
     await parts.mailer.send({
       to: email,
-      subject: 'Your Sunpatch code',
-      text: `Your Sunpatch code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. Please don’t share it with anyone. If you didn’t ask for it, you can ignore this email.\n`,
+      subject,
+      text: `${opening} ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. Please don’t share it with anyone. If you didn’t ask for it, you can ignore this email.\n`,
     });
   } catch (error) {
     await refundAllowances(parts.db, uses);
@@ -60,7 +79,12 @@ export async function sendCode(parts: ServerParts, email: string, client: string
 }
 
 /** Uses up the code, or refuses. Each step is one statement, so parallel guesses all count. */
-export async function redeemCode(parts: ServerParts, email: string, code: string): Promise<void> {
+export async function redeemCode(
+  parts: ServerParts,
+  email: string,
+  code: string,
+  purpose: Purpose = 'signIn',
+): Promise<void> {
   const ofAddress = eq(emailedCodes.emailHash, keyedHash(parts, email));
   const tried = await parts.db
     .update(emailedCodes)
@@ -70,7 +94,15 @@ export async function redeemCode(parts: ServerParts, email: string, code: string
 
   const used = await parts.db
     .delete(emailedCodes)
-    .where(and(ofAddress, eq(emailedCodes.codeHash, keyedHash(parts, `${email} ${code}`))));
+    .where(
+      and(ofAddress, eq(emailedCodes.codeHash, keyedHash(parts, `${purpose} ${email} ${code}`))),
+    );
   if (used.rowCount === 0)
     throw wrongCode('That code doesn’t match. Please check the newest email.');
+}
+
+export async function forgetAddress(parts: ServerParts, tx: Queries, email: string): Promise<void> {
+  const emailHash = keyedHash(parts, email);
+  await tx.delete(emailedCodes).where(eq(emailedCodes.emailHash, emailHash));
+  await tx.delete(allowanceUses).where(eq(allowanceUses.subject, emailHash));
 }

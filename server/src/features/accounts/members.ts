@@ -7,6 +7,7 @@ import { takeTurn } from '../../db/locks';
 import { readEpoch } from '../sync/epoch';
 import { openStream } from '../sync/streams';
 import { streams } from '../sync/tables';
+import { belongedToDeletedAccount } from './deletedMarks';
 import { profiles } from './tables';
 
 type Previous = { memberId: string; epoch: string };
@@ -18,7 +19,8 @@ async function chooseId(tx: Queries, previous?: Previous): Promise<string> {
   const epoch = await readEpoch(tx);
   const wasRestored = epoch.restoredAt !== null && epoch.id !== previous.epoch;
   const isFree = (await tx.$count(streams, eq(streams.id, previous.memberId))) === 0;
-  return wasRestored && isFree ? previous.memberId : randomUUID();
+  const wasDeleted = await belongedToDeletedAccount(tx, previous.memberId);
+  return wasRestored && isFree && !wasDeleted ? previous.memberId : randomUUID();
 }
 
 export function findOrCreateMember(

@@ -1,3 +1,4 @@
+import { endedTokenSchema } from '@sunpatch/rules/accounts/ownData';
 import { profileChangeSchema } from '@sunpatch/rules/accounts/profile';
 import { codeAnswerSchema, codeRequestSchema } from '@sunpatch/rules/accounts/signIn';
 import type { SignedIn } from '@sunpatch/rules/accounts/signIn';
@@ -7,7 +8,9 @@ import { clientAddress } from '../../http/clientAddress';
 import type { Routes } from '../../http/context';
 import { readBody } from '../../http/input';
 import type { ServerParts } from '../../parts';
+import { renameInCircles } from '../circle/roster';
 import { redeemCode, sendCode } from './codes';
+import { belongedToDeletedAccount } from './deletedMarks';
 import { findOrCreateMember } from './members';
 import { beginSession } from './sessions';
 import { profiles, sessions } from './tables';
@@ -25,9 +28,16 @@ export function signInRoutes(app: Routes, parts: ServerParts): void {
     const profile = await findOrCreateMember(parts.db, email, previous);
     return c.json({ token: await beginSession(parts.db, profile.id), profile } satisfies SignedIn);
   });
+
+  app.post('/auth/deleted', async (c) => {
+    const { token } = await readBody(c, endedTokenSchema);
+    return c.json({ deleted: await belongedToDeletedAccount(parts.db, token) });
+  });
 }
 
-export function accountRoutes(app: Routes, { db, events }: ServerParts): void {
+export function accountRoutes(app: Routes, parts: ServerParts): void {
+  const { db, events } = parts;
+
   app.post('/auth/sign-out', async (c) => {
     const tokenHash = c.get('tokenHash');
     await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
@@ -54,6 +64,7 @@ export function accountRoutes(app: Routes, { db, events }: ServerParts): void {
       .where(eq(profiles.id, member.id))
       .returning();
     events.emit('memberChanged', member.id);
+    if (change.displayName !== undefined) await renameInCircles(parts, member.id);
     return c.json(profile);
   });
 }

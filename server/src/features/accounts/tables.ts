@@ -45,3 +45,9 @@ export const emailedCodes = pgTable('emailed_codes', {
   tries: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/**
+ * The hashes of a deleted account's id and tokens, which name nobody. They keep the id from being
+ * taken back after a restore, and tell the member's other phones to erase their copies.
+ */
+export const deletedMarks = pgTable('deleted_marks', { hash: text().primaryKey() });

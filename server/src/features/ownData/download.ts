@@ -1,0 +1,94 @@
+import type { DownloadSize } from '@sunpatch/rules/accounts/ownData';
+import { sql } from 'drizzle-orm';
+import { Readable } from 'node:stream';
+
+import { petsHeldBy } from '../../access/ownData';
+import type { HeldPets } from '../../access/ownData';
+import type { Queries } from '../../db/connect';
+import { toRefusal } from '../../http/errors';
+import { isMissingFile } from '../../media/store';
+import type { MediaStore } from '../../media/store';
+import type { ServerParts } from '../../parts';
+import { photoPath } from '../photos/files';
+import { collectionsOf, pagesOf } from './collections';
+import type { Collection } from './collections';
+import { asCsv, asJson, READ_ME } from './formats';
+import { photosIn } from './photos';
+import type { ListedPhoto } from './photos';
+import { streamZip } from './zip';
+import type { ZipEntry } from './zip';
+
+type Contents = { held: HeldPets; collections: Collection[]; photos: ListedPhoto[] };
+
+async function listContents(db: Queries, memberId: string): Promise<Contents> {
+  const held = await petsHeldBy(db, memberId);
+  const collections = collectionsOf(memberId, held);
+  return { held, collections, photos: await photosIn(db, collections) };
+}
+
+export async function measureDownload(db: Queries, memberId: string): Promise<DownloadSize> {
+  const { photos } = await listContents(db, memberId);
+  return { photos: photos.length, bytes: photos.reduce((sum, { bytes }) => sum + bytes, 0) };
+}
+
+async function* textEntries(
+  db: Queries,
+  { held, collections }: Contents,
+): AsyncGenerator<ZipEntry> {
+  const petNames = new Map(held.map(({ id, name }) => [id, name]));
+  const stream = (text: AsyncIterable<string>) => Readable.from(text, { objectMode: false });
+
+  yield { name: 'README.txt', source: READ_ME };
+  for (const collection of collections) {
+    const { name, table, where, fields } = collection;
+    const found = await db
+      .select({ one: sql`1` })
+      .from(table)
+      .where(where)
+      .limit(1);
+    if (found.length === 0) continue;
+    const pages = () => pagesOf(db, collection);
+    yield { name: `json/${name}.json`, source: stream(asJson(pages())) };
+    yield { name: `csv/${name}.csv`, source: stream(asCsv(pages(), fields, petNames)) };
+  }
+}
+
+async function* photoEntries(store: MediaStore, photos: ListedPhoto[]): AsyncGenerator<ZipEntry> {
+  const missing: string[] = [];
+  for (const { key, createdAt } of photos) {
+    const bytes = await store.getBytes(photoPath(key)).catch((fault: unknown) => {
+      if (!isMissingFile(fault)) throw fault;
+      missing.push(key);
+    });
+    if (!bytes) continue;
+    // Whole, so that its size precedes it: some phones can't unpack a stored entry otherwise.
+    const source = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    yield { name: `photos/${key}.jpg`, source, date: createdAt, store: true };
+  }
+  if (missing.length === 0) return;
+  yield {
+    name: 'MISSING PHOTOS.txt',
+    source: ['We are sorry: the server no longer has these photos.', '', ...missing, ''].join('\n'),
+  };
+}
+
+async function* zipUp({ db, media, log }: ServerParts, contents: Contents): AsyncGenerator<Buffer> {
+  try {
+    yield* streamZip(textEntries(db, contents), photoEntries(media, contents.photos));
+  } catch (fault) {
+    // The HTTP server prints what a body throws, and a query's error quotes its parameters.
+    throw toRefusal(fault, log);
+  }
+}
+
+/** Everything that a member wrote, as a zip. Nothing more is read until its reader asks. */
+export async function openDownload(
+  parts: ServerParts,
+  memberId: string,
+): Promise<AsyncIterable<Buffer>> {
+  const contents = await listContents(parts.db, memberId);
+  const [firstPhoto] = contents.photos;
+  // While the reply has yet to begin, storage that is down can still be named.
+  if (firstPhoto) await parts.media.exists(photoPath(firstPhoto.key));
+  return zipUp(parts, contents);
+}
