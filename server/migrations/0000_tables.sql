@@ -12,6 +12,10 @@ CREATE TYPE "public"."media_state" AS ENUM('arriving', 'uploaded', 'claimed', 's
 CREATE TYPE "public"."pin_target" AS ENUM('task', 'checklist_item', 'resource', 'post');--> statement-breakpoint
 CREATE TYPE "public"."resource_category" AS ENUM('memorial', 'care');--> statement-breakpoint
 CREATE TYPE "public"."stream_role" AS ENUM('owner', 'carer');--> statement-breakpoint
+CREATE TABLE "deleted_marks" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "emailed_codes" (
 	"email_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,

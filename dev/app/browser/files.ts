@@ -11,8 +11,8 @@ function download(name: string, content: Blob): void {
 export const browserFiles: FileSharer = {
   shareText: async ({ name, mimeType, text }) =>
     download(name, new Blob([text], { type: mimeType })),
-  async shareDownload({ name, url, headers }) {
-    const response = await fetch(url, { headers });
+  async shareDownload({ name, url, headers, signal }) {
+    const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`The download failed with status ${response.status}`);
     download(name, await response.blob());
   },

@@ -1,2 +1,3 @@
+export { CreditsScreen } from './screens/CreditsScreen';
 export { EditProfileScreen } from './screens/EditProfileScreen';
 export { SettingsScreen } from './screens/SettingsScreen';

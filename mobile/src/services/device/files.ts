@@ -3,10 +3,17 @@ import { shareAsync } from 'expo-sharing';
 
 type Named = { name: string; mimeType: string };
 
+type Fetched = {
+  url: string;
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: (bytes: number) => void;
+};
+
 export type FileSharer = {
   shareText: (file: Named & { text: string }) => Promise<void>;
   /** Fetches straight to a file, since a download can be larger than the app's memory. */
-  shareDownload: (file: Named & { url: string; headers: Record<string, string> }) => Promise<void>;
+  shareDownload: (file: Named & Fetched) => Promise<void>;
   /** Removes every file that was made for sharing. */
   erase: () => Promise<void>;
 };
@@ -31,8 +38,18 @@ export const phoneFiles: FileSharer = {
       file.create();
       file.write(text);
     }),
-  shareDownload: ({ url, headers, ...named }) =>
-    shareFile(named, (file) => File.downloadFileAsync(url, file, { headers })),
+  shareDownload: ({ url, headers, signal, onProgress, ...named }) =>
+    shareFile(named, (file) =>
+      File.downloadFileAsync(url, file, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      }).catch((error: unknown) => {
+        // Android keeps the part that arrived, which may be what filled the phone.
+        if (file.exists) file.delete();
+        throw error;
+      }),
+    ),
   async erase() {
     if (sharingFolder().exists) sharingFolder().delete();
   },

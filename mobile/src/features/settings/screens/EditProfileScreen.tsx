@@ -2,20 +2,25 @@ import type { ProfileChange } from '@sunpatch/rules/accounts/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from '@/components/common/Callout';
 import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Page } from '@/components/layout/Page';
-import { IntroductionFields, useIntroductionForm } from '@/features/signIn';
+import { IntroductionFields } from '@/features/signIn';
 import { useToast } from '@/hooks/useToast';
-import { useChangeProfile } from '@/services/session/hooks';
+import { useChangeProfile, useIsOnline } from '@/services/session/hooks';
 import { useDraft } from '@/services/storage/useDraft';
 import type { StackProps } from '@/types/routes';
+
+import { SituationFields } from '../components/SituationFields';
+import { useOwnProfileForm } from '../hooks/useOwnProfileForm';
 
 export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const isOnline = useIsOnline();
   const changeProfile = useChangeProfile();
-  const form = useIntroductionForm();
+  const form = useOwnProfileForm();
   const draft = useDraft(form, 'profile');
 
   async function save(change: ProfileChange): Promise<void> {
@@ -27,8 +32,16 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): Re
 
   return (
     <Page title={t('settings.profile')} footer={<SubmitButton form={form} onSave={save} />}>
+      {!isOnline && (
+        <Callout
+          tone="plain"
+          glyph="cloud-offline-outline"
+          message={t('settings.profileOffline')}
+        />
+      )}
       <DraftCallout draft={draft} />
       <IntroductionFields form={form} />
+      <SituationFields form={form} />
     </Page>
   );
 }

@@ -8,32 +8,47 @@ import { CommunitySettings } from '@/features/community';
 import { DiscoverySettings } from '@/features/discover';
 import { MessageSettings } from '@/features/messages';
 import { ReminderSettings } from '@/features/reminders';
-import { useSignOut } from '@/features/signIn';
-import { useProfile } from '@/services/session/hooks';
+import { SignInAgainCallout } from '@/features/syncStatus';
 import type { StackProps } from '@/types/routes';
+
+import { ContactRow } from '../components/ContactRow';
+import { LeavingCard } from '../components/LeavingCard';
+import { OwnProfileCard } from '../components/OwnProfileCard';
 
 export function SettingsScreen({ navigation }: StackProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const { displayName, email } = useProfile();
-  const signOut = useSignOut();
 
   return (
     <Page title={t('common.settings')}>
-      <Card tone="blue" title={t('settings.profile')}>
-        <ListRow
-          glyph="person-outline"
-          title={displayName ?? ''}
-          detail={email}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      </Card>
+      <SignInAgainCallout />
+      <OwnProfileCard onPress={() => navigation.navigate('EditProfile')} />
       <DiscoverySettings />
       <ReminderSettings />
       <MessageSettings />
       <CommunitySettings />
-      <Card>
-        <ListRow glyph="log-out-outline" title={t('signIn.signOut')} onPress={() => signOut()} />
+      <Card title={t('settings.data')}>
+        <ListRow
+          glyph="lock-closed-outline"
+          title={t('ownData.privacy')}
+          detail={t('ownData.privacyDetail')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          glyph="download-outline"
+          title={t('ownData.download')}
+          detail={t('ownData.downloadDetail')}
+          onPress={() => navigation.navigate('DownloadData')}
+        />
       </Card>
+      <Card title={t('settings.about')}>
+        <ContactRow />
+        <ListRow
+          glyph="ribbon-outline"
+          title={t('credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Card>
+      <LeavingCard onDelete={() => navigation.navigate('DeleteAccount')} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
-import { settings } from './settings';
+import { ownData } from './ownData';
+import { credits, settings } from './settings';
 
-export const settingsStrings = { settings };
+export const settingsStrings = { settings, credits, ownData };

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/common/Callout';
+import { SignInAgainCallout } from '@/features/syncStatus';
+import { useIsOnline } from '@/services/session/hooks';
+
+/** Says why the server can't be asked just now, if it can't. */
+export function ConnectionNeeded(): ReactNode {
+  const { t } = useTranslation();
+  if (useIsOnline()) return <SignInAgainCallout />;
+  return (
+    <Callout tone="plain" glyph="cloud-offline-outline" message={t('ownData.needsConnection')} />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Glyph } from '@/components/common/Glyph';
+import { Tag } from '@/components/common/Tag';
+import { Inline, Stack } from '@/components/layout/Stack';
+import { leastHeight } from '@/constants/measures';
+import { palette } from '@/constants/palette';
+import { InitialDisc } from '@/features/members';
+import { useProfile } from '@/services/session/hooks';
+
+export function OwnProfileCard({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { displayName, email, stage, conditions } = profile;
+
+  return (
+    <Card
+      tone="cream"
+      aria-label={t('settings.editProfile', { name: displayName })}
+      onPress={onPress}
+    >
+      <Inline gap="medium">
+        <InitialDisc member={profile} size={leastHeight.button} />
+        <Stack gap="hair" fill>
+          <Copy variant="heading">{displayName}</Copy>
+          <Copy variant="quiet">{email}</Copy>
+        </Stack>
+        <Glyph name="chevron-forward" color={palette.quiet} />
+      </Inline>
+      <Inline wrap gap="tight">
+        <Tag label={t(`stages.${stage}`)} />
+        {conditions.map((condition) => (
+          <Tag key={condition} label={t(`conditions.${condition}`)} />
+        ))}
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { introductionSchema, STAGES } from '@sunpatch/rules/accounts/profile';
+import { conditionsField } from '@sunpatch/rules/conditions';
+import { choice } from '@sunpatch/rules/input/fields';
+import type { InferType } from 'yup';
+
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import type { CheckedForm } from '@/hooks/useCheckedForm';
+import { useProfile } from '@/services/session/hooks';
+
+const schema = introductionSchema.shape({ stage: choice(STAGES), conditions: conditionsField });
+
+export type OwnProfileForm = CheckedForm<InferType<typeof schema>>;
+
+export function useOwnProfileForm(): OwnProfileForm {
+  const { displayName, bio, stage, conditions } = useProfile();
+  return useCheckedForm(schema, {
+    displayName: displayName ?? '',
+    bio: bio ?? '',
+    stage,
+    conditions,
+  });
+}
