@@ -22,7 +22,7 @@ test.each(['', 'http://sunpatch.example', 'https://sunpatch.example/api'])(
   },
 );
 
-test('the release asks only for the network and photos, and is kept out of backups', async () => {
+test('the release asks only for the network, photos and vibration, and has no backups', async () => {
   const { extra, ios, android } = await readReleaseConfig(' HTTPS://Sunpatch.Example/ ');
 
   expect(extra.apiUrl).toBe('https://sunpatch.example');
@@ -30,6 +30,7 @@ test('the release asks only for the network and photos, and is kept out of backu
   expect(android.permissions.map((name) => name.split('.').at(-1)).sort()).toEqual([
     'INTERNET',
     'READ_EXTERNAL_STORAGE',
+    'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
