@@ -61,5 +61,5 @@ test('signing out leaves no record, token, file, photo or reminder', async () =>
   expect([await AsyncStorage.getAllKeys(), await device.tokens.read()]).toEqual([[], null]);
   expect(device.files.erase).toHaveBeenCalled();
   expect(device.photoShelf.erase).toHaveBeenCalled();
-  expect(device.push.scheduleLocal).toHaveBeenCalledWith([]);
+  expect(device.push.scheduleLocal).toHaveBeenCalledWith([], { withdrawShown: true });
 });

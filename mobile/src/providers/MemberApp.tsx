@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { CircleWatch } from '@/features/circle';
 import { LiveConnection } from '@/features/messages';
 import { PhotoKeeper } from '@/features/photos';
 import { ReminderScheduler } from '@/features/reminders';
@@ -24,6 +25,7 @@ export function MemberApp({ member }: { member: OpenMember }): ReactNode {
             <LiveConnection />
             <ReminderScheduler />
             <PhotoKeeper />
+            <CircleWatch />
             <StorageWatch />
           </Surfaces>
         </SyncContext>

@@ -27,7 +27,7 @@ export async function eraseDevice(device: DeviceServices): Promise<void> {
     device.tokens.erase(),
     device.files.erase(),
     device.photoShelf.erase(),
-    device.push?.scheduleLocal([]),
+    device.push?.scheduleLocal([], { withdrawShown: true }),
   ]);
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/layout/Page';
 import { useHomeActions } from '@/components/layout/PageHeader';
 import { TodaysAssessmentCard } from '@/features/assessments';
-import { TodaysCare } from '@/features/care';
+import { DoubleDoseNotices, TodaysCare } from '@/features/care';
 import { SignReachedCard } from '@/features/decisions';
 import { RememberedToday } from '@/features/life';
 import { NoPetsYet, PetSwitch, useChosenPet } from '@/features/pets';
@@ -23,6 +23,7 @@ export function TodayScreen(): ReactNode {
     <Page home title={t('tabs.Today')} actions={useHomeActions()}>
       <SyncCallout />
       {pet ? <PetSwitch large pet={pet} onChoose={choosePet} /> : <NoPetsYet />}
+      <DoubleDoseNotices />
       <DueReminders />
       {pet?.status === 'remembered' && <RememberedToday pet={pet} />}
       {pet?.status === 'living' && (
