@@ -29,6 +29,8 @@ FOR EACH ROW EXECUTE FUNCTION count_comment();
 CREATE FUNCTION unlink_member() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE posts SET author_id = NULL, photo_keys = '{}', pet_id = NULL WHERE author_id = OLD.id;
+  -- Left to their cascade, these would still be named by an action that the same deletion updates.
+  DELETE FROM reports WHERE reporter_id = OLD.id;
   DELETE FROM reports WHERE subject_id = OLD.id AND target_type = 'profile';
   UPDATE reports SET subject_id = NULL, content = content - 'photoKeys' WHERE subject_id = OLD.id;
   RETURN OLD;

@@ -15,7 +15,12 @@ export type QueuedReport = FiledReport & { reporter: Byline; content: ReportedCo
 
 /** One target's first open report, with the others that it has gathered. */
 export type ReportGroup = QueuedReport &
-  TargetStanding & { urgent: boolean; reportCount: number; reports: QueuedReport[] };
+  TargetStanding & {
+    urgent: boolean;
+    reportCount: number;
+    lastReportedAt: string;
+    reports: QueuedReport[];
+  };
 
 export type RecordedAction = TargetStanding & {
   id: string;

@@ -4,13 +4,14 @@ import { Refusal } from '@sunpatch/rules/refusals';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
+import type { Queries } from '../db/connect';
 import { posts } from '../features/community/tables';
 import type { comments } from '../features/community/tables';
 import { pets } from '../features/pets/tables';
 import { streamMembers } from '../features/sync/tables';
 import { hasBlocked } from './blocks';
 import type { MemberRef } from './blocks';
-import { holdsStream } from './streams';
+import { holdsStream, requirePet } from './streams';
 
 /** Hidden writing shows only to its author, and nobody's shows to a member who blocked them. */
 export function visibleTo(
@@ -37,6 +38,11 @@ export function photoIsPosted(viewer: MemberRef, key: string | SQLWrapper): SQL<
 export function assertMayPost(member: Profile, type: PostType): void {
   if (type !== 'expert_tip' || member.isExpert) return;
   throw new Refusal('forbidden', 'Only expert contributors can post expert tips.');
+}
+
+/** Linking makes a pet's name and photo public, which is not for a carer to decide. */
+export async function assertMayLinkPet(db: Queries, member: Profile, petId: string): Promise<void> {
+  await requirePet(db, member.id, petId, 'owner');
 }
 
 export function assertAuthor(member: Profile, authorId: string | null): void {
