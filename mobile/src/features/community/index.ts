@@ -1,2 +1,11 @@
-export const CommunityHubScreen = (): null => null;
-export const CommunitySettings = (): null => null;
+export { CommunitySettings } from './components/CommunitySettings';
+export { PostPhotos } from './components/PostPhotos';
+export { PostUnavailable } from './components/PostUnavailable';
+export { useAge } from './hooks/useAge';
+export { usePinnedPosts } from './hooks/usePinnedPosts';
+export { usePost } from './hooks/usePost';
+export { CommunityHubScreen } from './screens/CommunityHubScreen';
+export { MemberProfileScreen } from './screens/MemberProfileScreen';
+export { PostScreen } from './screens/PostScreen';
+export { PostSearchScreen } from './screens/PostSearchScreen';
+export { postsApi } from './services/postsApi';

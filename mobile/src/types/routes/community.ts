@@ -1,6 +1,6 @@
-import type { PostContent } from '@sunpatch/rules/community/posts';
+import type { PostContent, PostFilter } from '@sunpatch/rules/community/posts';
 
-export type CommunityTabParams = { type?: 'memorial' } | undefined;
+export type CommunityTabParams = Pick<PostFilter, 'type'> | undefined;
 
 export type CommunityRoutes = {
   Post: { postId: string };

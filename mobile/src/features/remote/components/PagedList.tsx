@@ -12,7 +12,7 @@ import { useMemberSelector } from '@/services/store';
 import { ConnectionCallout } from './ConnectionCallout';
 import { NotLoaded } from './NotLoaded';
 
-type PagedQuery = {
+export type PagedQuery = {
   error?: unknown;
   hasNextPage: boolean;
   isFetching: boolean;

@@ -1,4 +1,7 @@
+import { community } from './community';
+import { compose } from './compose';
+import { moderation } from './moderation';
 import { remote } from './remote';
 import { safety } from './safety';
 
-export const communityStrings = { remote, safety };
+export const communityStrings = { community, compose, moderation, remote, safety };

@@ -1,0 +1,39 @@
+import { CONDITIONS } from '@sunpatch/rules/conditions';
+import type { Condition } from '@sunpatch/rules/conditions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ChoiceChip } from '@/components/common/ChoiceChip';
+import { space } from '@/constants/measures';
+
+type Props = { chosen: Condition | undefined; onChoose: (condition?: Condition) => void };
+
+export function ConditionChips({ chosen, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('community.hub.conditions')}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {[undefined, ...CONDITIONS].map((condition) => (
+        <ChoiceChip
+          key={condition ?? 'all'}
+          label={condition ? t(`conditions.${condition}`) : t('community.hub.all')}
+          chosen={condition === chosen}
+          onPress={() => onChoose(condition)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.small, paddingHorizontal: space.side, paddingVertical: space.hair },
+});

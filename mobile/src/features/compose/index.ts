@@ -1,0 +1,2 @@
+export { ComposeScreen } from './screens/ComposeScreen';
+export { EditPostScreen } from './screens/EditPostScreen';

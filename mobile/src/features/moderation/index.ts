@@ -1,0 +1,1 @@
+export { ModerationQueueScreen } from './screens/ModerationQueueScreen';

@@ -1,0 +1,22 @@
+export const compose = {
+  title: 'New post',
+  editTitle: 'Edit post',
+  beforeFirst: 'Before your first post',
+  agree: 'I understand',
+  type: 'Kind of post',
+  condition: 'Condition',
+  postTitle: 'Title',
+  body: 'Your post',
+  atLeast: 'At least {{least}} characters',
+  photos: 'Photos (optional)',
+  pet: 'Link a pet (optional)',
+  petHint: 'Others see only their name, species and photo.',
+  noPet: 'No pet',
+  publish: 'Post',
+  published: 'Your post is shared.',
+  saved: 'Your changes are saved.',
+  offline: 'You’re offline. Your draft is kept, and you can send it once you’re connected.',
+  copy: 'This is a copy for every member to read. Changing it leaves your tribute as it is.',
+  longCopy:
+    'A post holds {{most}} characters, so please shorten this copy. Your tribute stays as it is.',
+};

@@ -1,0 +1,22 @@
+import { press, tab } from './screen';
+
+/** The cards of the list in view, or those that hold some text. */
+export const card = (page, hasText = '') =>
+  page.getByRole('button').and(page.getByTestId('post-card')).filter({ hasText });
+
+export const reported = (page, hasText) => page.getByTestId('reported').filter({ hasText });
+
+export async function openHub(page) {
+  await tab(page, 'Community').click();
+  return page;
+}
+
+export async function openPost(page, { title }) {
+  await card(await openHub(page), title).click();
+  return page;
+}
+
+export async function openQueue(page) {
+  await press(page, 'Settings', 'Moderation queue');
+  return page;
+}
