@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 
 import { CircleWatch } from '@/features/circle';
 import { LiveConnection } from '@/features/messages';
+import { DeletionWatch } from '@/features/ownData';
 import { PhotoKeeper } from '@/features/photos';
 import { ReminderScheduler } from '@/features/reminders';
 import { StorageWatch } from '@/features/syncStatus';
@@ -27,6 +28,7 @@ export function MemberApp({ member }: { member: OpenMember }): ReactNode {
             <PhotoKeeper />
             <CircleWatch />
             <StorageWatch />
+            <DeletionWatch />
           </Surfaces>
         </SyncContext>
       </MemberToolsContext>

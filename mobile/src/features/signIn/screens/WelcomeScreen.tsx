@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '@/components/common/ActionButton';
+import { Inline } from '@/components/layout/Stack';
 import { corner, leastHeight, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import type { StackProps } from '@/types/routes';
@@ -15,7 +16,7 @@ import { EmailStep } from '../components/EmailStep';
 import { WelcomeHero } from '../components/WelcomeHero';
 
 // Keeps the hint and the button below the field clear of the keyboard.
-const ROOM_BELOW_FIELD = leastHeight.button * 2.5;
+const KEYBOARD_BOTTOM_OFFSET = leastHeight.button * 2.5;
 
 export function WelcomeScreen({ navigation }: StackProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>): ReactNode 
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={ROOM_BELOW_FIELD}
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       bounces={false}
       style={styles.page}
@@ -37,11 +38,18 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>): ReactNode 
         ) : (
           <EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
         )}
-        <ActionButton
-          variant="link"
-          label={t('common.getHelp')}
-          onPress={() => navigation.navigate('Help')}
-        />
+        <Inline wrap gap="wide" style={styles.links}>
+          <ActionButton
+            variant="link"
+            label={t('common.getHelp')}
+            onPress={() => navigation.navigate('Help')}
+          />
+          <ActionButton
+            variant="link"
+            label={t('ownData.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Inline>
       </View>
     </KeyboardAwareScrollView>
   );
@@ -50,6 +58,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>): ReactNode 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.card },
   content: { flexGrow: 1 },
+  links: { justifyContent: 'center', rowGap: 0 },
   panel: {
     gap: space.medium,
     padding: space.panel,
