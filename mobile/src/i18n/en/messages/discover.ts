@@ -1,6 +1,6 @@
 export const discover = {
   title: 'Discover people',
-  matchingOn: 'People who share any of these',
+  matchingOn: 'Looking for people who share',
   youShare: 'You share',
   message: 'Message',
   messageNamed: 'Message {{name}}',
@@ -23,7 +23,7 @@ export const discover = {
   situation: 'Stage and conditions',
   changeSituation: 'Change stage and conditions',
   stage: 'Where are you now?',
-  conditions: 'Which conditions have you been through?',
+  conditions: 'Which conditions have your pets had?',
   suggestion: 'From your pets: {{conditions}}',
   addSuggested: 'Add',
   keptPrivate: 'These are used only to find people for you. Others can’t see them.',

@@ -23,7 +23,7 @@ export const messages = {
   optionsHint: 'Opens Report and Block',
   startTitle: 'Write to {{name}}',
   startBody:
-    'A simple hello is enough. Other members can’t read this, and moderators see only what one of you reports.',
+    'A simple hello is enough. This stays between the two of you, unless one of you reports a message.',
   field: 'Message',
   placeholder: 'Write a message',
   delivery: {
