@@ -1,15 +1,30 @@
-// A slash or a space can sit inside one number, but a slash between spaces parts two.
-const NUMBER = /\+?\(?\d(?:(?!\s\/)[\d\s()./\u2010-\u2015-])+\d/g;
-const EXTENSION = /^[\s,;]*(?:ext(?:ension)?\.?|x|#)\s*(\d+)/i;
-const LEAST_DIGITS = 7;
+const FORMAT_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+const OPENING_HOURS = /\b24\/7\b|\b\d{1,2}([:.]\d\d)? ?(am|pm|h|hrs?|hours?)\b/gi;
+const TRUNK_PREFIX_AFTER_COUNTRY_CODE = /(\+\d+\s*)\(0\)/;
+const DIGIT_SEQUENCE = /[+\d][\d\s()./\u2010-\u2015-]+\d/g;
+const EXTENSION = /\d[\s,;(]*(?:ext(?:ension)?\.?|x|#)\s*(\d+)/i;
+const MIN_FULL_NUMBER_LENGTH = 7;
 
-/** A `tel:` address for a number as people write it, with brackets, an extension or words around it. */
-export function dialAddress(written: string): string {
-  const plain = written.normalize('NFKC').replace(/(\+\d+\s*)\(0\)/, '$1');
-  const found = [...plain.matchAll(NUMBER)].map((match) => ({
-    digits: match[0].replace(/[^\d+]/g, ''),
-    extension: EXTENSION.exec(plain.slice(match.index + match[0].length))?.[1],
-  }));
-  const number = found.find(({ digits }) => digits.length >= LEAST_DIGITS) ?? found[0];
-  return `tel:${[number?.digits, number?.extension].filter(Boolean).join(',')}`;
+/** A slash after an area code continues the number. A slash after a full number starts a second. */
+function extractFirstNumber(digitSequence: string): string {
+  let digits = '';
+  for (const segment of digitSequence.split('/')) {
+    if (digits.length >= MIN_FULL_NUMBER_LENGTH) break;
+    digits += segment.replace(/[^\d+]/g, '');
+  }
+  return digits;
+}
+
+/** Builds a `tel:` URL from free-form `phoneText`. An extension is dialled after a pause (`,`). */
+export function buildTelUrl(phoneText: string): string {
+  const normalizedText = phoneText
+    .normalize('NFKC')
+    .replace(FORMAT_CHARACTERS, '')
+    .replace(OPENING_HOURS, ',')
+    .replace(TRUNK_PREFIX_AFTER_COUNTRY_CODE, '$1');
+  const candidates = (normalizedText.match(DIGIT_SEQUENCE) ?? []).map(extractFirstNumber);
+  const fullNumber = candidates.find(({ length }) => length >= MIN_FULL_NUMBER_LENGTH);
+  const phoneNumber = fullNumber ?? candidates[0] ?? '';
+  const extension = EXTENSION.exec(normalizedText)?.[1];
+  return extension ? `tel:${phoneNumber},${extension}` : `tel:${phoneNumber}`;
 }

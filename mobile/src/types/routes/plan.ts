@@ -5,7 +5,7 @@ export type PlanSection = 'checklist' | 'tasks' | 'resources';
 export type PlanTabParams = { section?: PlanSection } | undefined;
 
 export type PlanRoutes = {
-  /** `grief` puts the support lines first. */
+  /** `topic: 'grief'` selects the support lines tab. */
   Help: { topic?: 'grief' } | undefined;
   Article: { id: string };
   ChecklistItem: ChecklistPlace;

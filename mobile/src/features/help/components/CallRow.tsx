@@ -1,4 +1,4 @@
-import { dialAddress } from '@sunpatch/rules/plan/dialling';
+import { buildTelUrl } from '@sunpatch/rules/plan/dialling';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -10,12 +10,12 @@ import { useToast } from '@/hooks/useToast';
 
 type Props = { title: string; phone: string; detail?: string };
 
-/** One tap to call. The number shows too, for dialling from another phone. */
+/** Dials `phone` on press, and displays it for manual dialling. */
 export function CallRow({ title, phone, detail }: Props): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const call = (): Promise<unknown> =>
-    Linking.openURL(dialAddress(phone)).catch(() => toast(t('help.notCalled', { phone })));
+  const startCall = (): Promise<unknown> =>
+    Linking.openURL(buildTelUrl(phone)).catch(() => toast(t('help.notCalled', { phone })));
 
   return (
     <ListRow
@@ -29,7 +29,7 @@ export function CallRow({ title, phone, detail }: Props): ReactNode {
           {t('help.call')}
         </Copy>
       }
-      onPress={call}
+      onPress={startCall}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
+import { Segments } from '@/components/common/Segments';
 import { Page } from '@/components/layout/Page';
 import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import { useFormats } from '@/hooks/useFormats';
@@ -13,49 +14,63 @@ import type { HelpRegion } from '../phoneLines';
 import { SupportLines } from './SupportLines';
 import { UrgentSigns } from './UrgentSigns';
 
+const TOPICS = ['pet', 'grief'] as const;
+
+type Topic = (typeof TOPICS)[number];
+
 type Props = PropsWithChildren<{
-  griefFirst?: boolean;
-  /** Until one is chosen, the device's region stands. */
-  chosenRegion: HelpRegion | undefined;
-  onChooseRegion: (region: HelpRegion) => void;
+  initialTopic?: Topic;
+  /** Defaults to the device's region when undefined. */
+  selectedRegion: HelpRegion | undefined;
+  onSelectRegion: (region: HelpRegion) => void;
 }>;
 
-/** Needs no account and no connection. Its children are the member's own numbers. */
-export function HelpPage({ griefFirst, chosenRegion, onChooseRegion, children }: Props): ReactNode {
+/** Renders without a session or a network. `children` are the member's vet numbers. */
+export function HelpPage({
+  initialTopic = 'pet',
+  selectedRegion,
+  onSelectRegion,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const [choosing, setChoosing] = useState(false);
-  const region = chosenRegion ?? helpRegionOf(formats.region);
+  const [isRegionSheetOpen, setRegionSheetOpen] = useState(false);
+  const region = selectedRegion ?? helpRegionOf(formats.region);
+  const [topic, setTopic] = useState<Topic>(initialTopic);
 
-  const support = (
-    <>
-      <SupportLines region={region} />
+  return (
+    <Page title={t('common.getHelp')}>
+      <Segments
+        label={t('help.whoFor')}
+        options={TOPICS.map((value) => ({ value, label: t(`help.topics.${value}`) }))}
+        value={topic}
+        onChange={setTopic}
+      />
+      {topic === 'grief' ? (
+        <SupportLines region={region} />
+      ) : (
+        <>
+          {children}
+          <UrgentSigns poison={PHONE_LINES[region]?.poison} />
+        </>
+      )}
       <Card tone="outline">
         <ListRow
           glyph="earth-outline"
           title={t(`help.regions.${region}`)}
           detail={t('help.changeRegion')}
-          onPress={() => setChoosing(true)}
+          onPress={() => setRegionSheetOpen(true)}
         />
       </Card>
-    </>
-  );
-
-  return (
-    <Page title={t('common.getHelp')}>
-      {griefFirst && support}
-      {children}
-      <UrgentSigns poison={PHONE_LINES[region]?.poison} />
-      {!griefFirst && support}
-      {choosing && (
+      {isRegionSheetOpen && (
         <ChoiceSheet
           title={t('help.chooseRegion')}
-          choices={[...LISTED_REGIONS, 'elsewhere' as const].map((each) => ({
-            title: t(`help.regions.${each}`),
-            chosen: each === region,
-            onPress: () => onChooseRegion(each),
+          choices={[...LISTED_REGIONS, 'elsewhere' as const].map((option) => ({
+            title: t(`help.regions.${option}`),
+            chosen: option === region,
+            onPress: () => onSelectRegion(option),
           }))}
-          onClose={() => setChoosing(false)}
+          onClose={() => setRegionSheetOpen(false)}
         />
       )}
     </Page>

@@ -11,25 +11,30 @@ import { HelpPage } from '../components/HelpPage';
 import { VetCallRows } from '../components/VetCallRows';
 import type { HelpRegion } from '../phoneLines';
 
-const numbersOf = (pet: HeldPet): string => [pet.vetPhone, pet.outOfHoursPhone].join('');
+const hasNumbers = (pet: HeldPet): boolean => Boolean(pet.vetPhone || pet.outOfHoursPhone);
 
-/** The chosen pet, and any other living pet who has numbers that aren't on the page already. */
-function petsToShow(pets: HeldPet[], chosen: HeldPet | undefined): HeldPet[] {
-  const living = pets
-    .filter(({ status }) => status === 'living')
-    .sort((a, b) => Number(b === chosen) - Number(a === chosen));
-  const numbers = living.map(numbersOf);
-  return living.filter((_, at) => at === 0 || (numbers[at] && numbers.indexOf(numbers[at]) === at));
+const haveSameNumbers = (a: HeldPet, b: HeldPet): boolean =>
+  a.vetPhone === b.vetPhone && a.outOfHoursPhone === b.outOfHoursPhone;
+
+/** Returns `selectedPet` if living (else the first living pet), then others with distinct numbers. */
+function getListedPets(pets: HeldPet[], selectedPet: HeldPet | undefined): HeldPet[] {
+  const livingPets = pets.filter(({ status }) => status === 'living');
+  const firstPet = selectedPet?.status === 'living' ? selectedPet : livingPets[0];
+  const listedPets = firstPet ? [firstPet] : [];
+  for (const pet of livingPets.filter(hasNumbers)) {
+    if (!listedPets.some((listedPet) => haveSameNumbers(listedPet, pet))) listedPets.push(pet);
+  }
+  return listedPets;
 }
 
 export function HelpScreen({ route, navigation }: StackProps<'Help'>): ReactNode {
   const { t } = useTranslation();
   const [region, setRegion] = useKept<HelpRegion>('helpRegion');
-  const [chosen] = useChosenPet();
-  const pets = petsToShow(usePets(), chosen);
-  const allAreRemembered = chosen !== undefined && pets.length === 0;
+  const [selectedPet] = useChosenPet();
+  const pets = getListedPets(usePets(), selectedPet);
+  const areAllPetsRemembered = selectedPet !== undefined && pets.length === 0;
 
-  const editing = ({ id: petId, name }: HeldPet) => ({
+  const buildEditAction = ({ id: petId, name }: HeldPet) => ({
     label: t('common.edit'),
     'aria-label': t('help.editNumbers', { name }),
     onPress: () => navigation.navigate('VetNumbers', { petId }),
@@ -37,16 +42,16 @@ export function HelpScreen({ route, navigation }: StackProps<'Help'>): ReactNode
 
   return (
     <HelpPage
-      griefFirst={route.params?.topic === 'grief' || allAreRemembered}
-      chosenRegion={region}
-      onChooseRegion={setRegion}
+      initialTopic={areAllPetsRemembered ? 'grief' : route.params?.topic}
+      selectedRegion={region}
+      onSelectRegion={setRegion}
     >
       {pets.map((pet) => (
         <Card
           key={pet.id}
           tone="blue"
           title={t('help.petsVet', { name: pet.name })}
-          action={pet.isOwn && numbersOf(pet) ? editing(pet) : undefined}
+          action={pet.isOwn && hasNumbers(pet) ? buildEditAction(pet) : undefined}
         >
           <VetCallRows pet={pet} />
         </Card>

@@ -6,5 +6,5 @@ import type { HelpRegion } from '../phoneLines';
 
 export function SignedOutHelpScreen(): ReactNode {
   const [region, setRegion] = useState<HelpRegion>();
-  return <HelpPage chosenRegion={region} onChooseRegion={setRegion} />;
+  return <HelpPage selectedRegion={region} onSelectRegion={setRegion} />;
 }

@@ -1,4 +1,6 @@
 export const help = {
+  whoFor: 'Who needs help',
+  topics: { pet: 'For your pet', grief: 'For you' },
   call: 'Call',
   callNamed: 'Call {{title}}, {{phone}}',
   notCalled: 'The call didn’t start. The number is {{phone}}.',
