@@ -1,14 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 
 import { i18n } from '@/i18n';
-import type { LocalReminder, PushGateway } from '@/services/push/PushGateway';
+import type { LocalReminder, PushGateway, PushPermission } from '@/services/push/PushGateway';
 
 import { localDevice } from './localDevice';
 
-const CHANNEL = 'reminders';
+const CHANNEL_ID = 'reminders';
+const PERMISSION_REQUESTED_KEY = 'sunpatch-dev/push-permission-requested';
 
-// iOS refuses a trigger that is less than a whole second away.
-const LEAST_NOTICE_MS = 2_000;
+// iOS rejects a date trigger that is less than one second in the future.
+const MIN_TRIGGER_DELAY_MS = 2_000;
 
 async function replaceSchedule(reminders: LocalReminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
@@ -19,15 +21,33 @@ async function replaceSchedule(reminders: LocalReminder[]): Promise<void> {
       content: { title, body, sound: true, data: { link } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: Math.max(Date.parse(at), Date.now() + LEAST_NOTICE_MS),
-        channelId: CHANNEL,
+        date: Math.max(Date.parse(at), Date.now() + MIN_TRIGGER_DELAY_MS),
+        channelId: CHANNEL_ID,
       },
     });
   }
 }
 
+async function requestPermission(): Promise<PushPermission> {
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted ? 'granted' : 'refused';
+}
+
+async function getPermission(): Promise<PushPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android reports `denied` with `canAskAgain` both before the first request and after one denial.
+  const wasRequested = (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
+  return canAskAgain && !wasRequested ? 'unasked' : 'refused';
+}
+
+function getLink({ request }: Notifications.Notification): string {
+  return String(request.content.data?.link);
+}
+
 export function createPhoneGateway(): PushGateway {
-  let replacing: Promise<unknown> = Promise.resolve();
+  let pendingReplacement: Promise<unknown> = Promise.resolve();
 
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -40,42 +60,42 @@ export function createPhoneGateway(): PushGateway {
 
   return {
     async register({ ask, saveToken }) {
-      // Android 13 shows its prompt only once a channel exists.
-      await Notifications.setNotificationChannelAsync(CHANNEL, {
+      // Android 13 shows the permission prompt only after a channel exists.
+      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: i18n.t('reminders.title'),
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { granted, canAskAgain } = await (ask
-        ? Notifications.requestPermissionsAsync()
-        : Notifications.getPermissionsAsync());
-      // Android says "denied" before it has ever asked, so the status can't tell the two apart.
-      if (!granted) return canAskAgain && !ask ? 'unasked' : 'refused';
-      await saveToken(await localDevice());
-      return 'granted';
+      const permission = ask ? await requestPermission() : await getPermission();
+      if (permission === 'granted') await saveToken(await localDevice());
+      return permission;
     },
 
     onReceive(listener) {
-      const tell = ({ request }: Notifications.Notification, tapped: boolean): void =>
-        listener({ link: String(request.content.data?.link), tapped });
-      function tellOfTap(response: Notifications.NotificationResponse | null): void {
-        if (!response) return;
+      function handleDelivery(notification: Notifications.Notification): void {
+        listener({ link: getLink(notification), tapped: false });
+      }
+      function handleTap({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
-        tell(response.notification, true);
+        listener({ link: getLink(notification), tapped: true });
       }
 
-      // The tap that launched the app came before anyone was listening.
-      tellOfTap(Notifications.getLastNotificationResponse());
-      const listening = [
-        Notifications.addNotificationReceivedListener((shown) => tell(shown, false)),
-        Notifications.addNotificationResponseReceivedListener(tellOfTap),
+      // A tap that cold-starts the app is emitted before any listener subscribes.
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleTap(launchResponse);
+
+      const subscriptions = [
+        Notifications.addNotificationReceivedListener(handleDelivery),
+        Notifications.addNotificationResponseReceivedListener(handleTap),
       ];
-      return () => listening.forEach((subscription) => subscription.remove());
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
 
     async scheduleLocal(reminders, { withdrawShown } = {}) {
-      // One at a time, or an older list could finish last.
-      replacing = Promise.allSettled([replacing]).then(() => replaceSchedule(reminders));
-      await replacing;
+      // Calls are serialized so that an older `reminders` list cannot overwrite a newer one.
+      pendingReplacement = Promise.allSettled([pendingReplacement]).then(() =>
+        replaceSchedule(reminders),
+      );
+      await pendingReplacement;
       if (withdrawShown) await Notifications.dismissAllNotificationsAsync();
     },
   };

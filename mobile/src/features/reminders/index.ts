@@ -2,3 +2,4 @@ export { DeliveryNotice } from './components/DeliveryNotice';
 export { DueReminders } from './components/DueReminders';
 export { ReminderScheduler } from './components/ReminderScheduler';
 export { ReminderSettings } from './components/ReminderSettings';
+export { useDelivery } from './hooks/useDelivery';

@@ -2,18 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { PREFERENCE_DEFAULTS } from '@sunpatch/rules/accounts/preferences';
 import { localDay } from '@sunpatch/rules/days';
 import type { Reminder } from '@sunpatch/rules/plan/reminder';
-import { nudgeTimeOf, REMINDER_SWITCHES } from '@sunpatch/rules/plan/reminders';
+import { MOST_REMINDERS, nudgeTimeOf, REMINDER_SWITCHES } from '@sunpatch/rules/plan/reminders';
 import type { ReminderSources } from '@sunpatch/rules/plan/reminders';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { selectDoseReminders } from '@/features/doses';
 import { selectPets } from '@/features/pets';
 import { useMinute } from '@/hooks/useClock';
 import { useMemberSelector } from '@/services/store';
 import type { MemberState } from '@/services/store';
 import { selectRecords } from '@/sync';
-
-const NO_DOSES: Reminder[] = [];
 
 const selectSwitches = createSelector(
   [(state: MemberState) => selectRecords(state, 'preference')],
@@ -36,7 +35,7 @@ function selectSources(state: MemberState, now: number): ReminderSources {
     passings: selectRecords(state, 'passing'),
     tasks: selectRecords(state, 'task'),
     milestones: selectRecords(state, 'milestone'),
-    doses: NO_DOSES,
+    doses: selectDoseReminders(state, now, MOST_REMINDERS),
     isTodayLogged: selectRecords(state, 'assessment', { from: today, to: today }).length > 0,
   };
 }

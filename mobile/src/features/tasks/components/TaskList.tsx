@@ -18,10 +18,10 @@ import { useTasks } from '../hooks/useTasks';
 import type { SavedTask } from '../hooks/useTasks';
 import { TaskCard } from './TaskRows';
 
-type Line = TaskGroup | SavedTask;
+type ListItem = TaskGroup | SavedTask;
 
-// Holding a row in place would follow a ticked task down to "Done".
-const NO_ANCHOR = { disabled: true };
+// With anchoring, the viewport would follow a completed task down to the `done` group.
+const SCROLL_ANCHORING = { disabled: true };
 
 function GroupHeading({ group }: { group: TaskGroup }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function GroupHeading({ group }: { group: TaskGroup }): ReactNode {
   );
 }
 
-function drawLine({ item }: { item: Line }): ReactElement {
+function renderItem({ item }: { item: ListItem }): ReactElement {
   return typeof item === 'string' ? <GroupHeading group={item} /> : <TaskCard task={item} />;
 }
 
@@ -41,48 +41,44 @@ export function TaskList(): ReactNode {
   const navigation = useNavigation();
   const tasks = useTasks();
   const now = useMinute();
-  const lines = useMemo(() => {
+  const items = useMemo(() => {
     const groups = groupTasks(tasks, now);
-    return TASK_GROUPS.flatMap((group): Line[] =>
+    return TASK_GROUPS.flatMap((group): ListItem[] =>
       groups[group].length > 0 ? [group, ...groups[group]] : [],
     );
   }, [tasks, now]);
 
+  const addAction = { label: t('tasks.add'), onPress: () => navigation.navigate('TaskEditor') };
+  if (items.length === 0) {
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+        <FirstSyncGate>
+          <BlankSlate
+            glyph="checkbox-outline"
+            title={t('tasks.none')}
+            body={t('tasks.noneBody')}
+            action={addAction}
+          />
+        </FirstSyncGate>
+      </ScrollView>
+    );
+  }
   return (
-    <>
-      {lines.length > 0 ? (
-        <FlashList
-          data={lines}
-          renderItem={drawLine}
-          keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
-          getItemType={(line) => typeof line}
-          maintainVisibleContentPosition={NO_ANCHOR}
-          contentContainerStyle={styles.list}
-        />
-      ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-          <FirstSyncGate>
-            <BlankSlate
-              glyph="checkbox-outline"
-              title={t('tasks.none')}
-              body={t('tasks.noneBody')}
-            />
-          </FirstSyncGate>
-        </ScrollView>
-      )}
-      <ActionButton
-        glyph="add"
-        label={t('tasks.add')}
-        onPress={() => navigation.navigate('TaskEditor')}
-        style={styles.add}
-      />
-    </>
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      ListHeaderComponent={<ActionButton {...addAction} glyph="add" style={styles.addButton} />}
+      contentContainerStyle={styles.list}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.side },
+  list: { paddingHorizontal: space.side, paddingBottom: space.card },
   empty: { flexGrow: 1 },
   heading: { paddingVertical: space.small },
-  add: { marginHorizontal: space.side, marginVertical: space.medium },
+  addButton: { marginVertical: space.tight },
 });

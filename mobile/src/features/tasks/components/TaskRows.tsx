@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
+import { Glyph } from '@/components/common/Glyph';
 import { PendingTag } from '@/components/common/PendingTag';
 import { TickBox } from '@/components/common/TickBox';
 import { Touch } from '@/components/common/Touch';
 import { Inline } from '@/components/layout/Stack';
-import { corner, space } from '@/constants/measures';
+import { corner, glyphSize, space } from '@/constants/measures';
 import { palette, tones } from '@/constants/palette';
 import { useChosenPet, usePet } from '@/features/pets';
 import { PinButton } from '@/features/pins';
@@ -45,7 +46,7 @@ export function BriefTaskRow({ task, overdue }: Props & { overdue: boolean }): R
   return (
     <Inline gap="hair">
       <TickAndOpen task={task}>
-        <Inline spread wrap style={styles.close}>
+        <Inline spread wrap style={styles.compactRow}>
           <Copy>
             {task.title}
             {pet && pet !== chosen && <Copy color={palette.quiet}> · {pet.name}</Copy>}
@@ -67,11 +68,7 @@ export function TaskCard({ task }: Props): ReactNode {
   const dueWords = useDueWords();
   const pet = usePet(task.petId);
   const { id, title, dueAt, remind, done } = task;
-  const facts = [
-    dueAt && dueWords.full(dueAt),
-    pet?.name,
-    dueAt && remind && !done && t('tasks.reminds'),
-  ].filter(Boolean);
+  const details = [dueAt && dueWords.full(dueAt), pet?.name].filter(Boolean);
 
   return (
     <Card tone={done ? 'outline' : 'plain'} style={styles.card}>
@@ -79,8 +76,13 @@ export function TaskCard({ task }: Props): ReactNode {
         <Copy variant={done ? 'body' : 'strong'} style={done && styles.done}>
           {title}
         </Copy>
-        <Inline wrap style={styles.close}>
-          {facts.length > 0 && <Copy variant="small">{facts.join(' · ')}</Copy>}
+        <Inline wrap style={styles.compactRow}>
+          {details.length > 0 && <Copy variant="small">{details.join(' · ')}</Copy>}
+          {remind && dueAt !== null && !done && (
+            <View role="img" aria-label={t('tasks.reminds')}>
+              <Glyph name="alarm-outline" size={glyphSize.small} color={palette.link} />
+            </View>
+          )}
           <PendingTag of={task} />
         </Inline>
       </TickAndOpen>
@@ -103,6 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
     borderRadius: corner.tick,
   },
-  close: { rowGap: 0 },
+  compactRow: { rowGap: 0 },
   done: { color: palette.quiet, textDecorationLine: 'line-through' },
 });

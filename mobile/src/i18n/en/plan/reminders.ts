@@ -19,9 +19,9 @@ export const reminders = {
     daily_nudge: 'Daily nudge',
   },
   switchDetails: {
-    task_reminders: 'For tasks where you’ve asked for one',
+    task_reminders: 'For the tasks you choose',
     dose_reminders: 'When a dose is due',
-    milestone_reminders: 'For milestones where you’ve asked for one',
+    milestone_reminders: 'For the milestones you choose',
     memorial_anniversaries: 'A quiet note on a remembered pet’s dates',
     daily_nudge: 'Only on a day you haven’t logged',
   },

@@ -10,7 +10,7 @@ export const tasks = {
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',
-  reminds: 'Reminder',
+  reminds: 'With a reminder',
   new: 'New task',
   edit: 'Task',
   title: 'What needs doing',
