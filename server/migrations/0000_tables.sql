@@ -471,6 +471,7 @@ CREATE TABLE "checklist_items" (
 	"section" text NOT NULL,
 	"text" text NOT NULL,
 	"why" text NOT NULL,
+	"article_id" uuid,
 	"order" integer NOT NULL
 );
 --> statement-breakpoint

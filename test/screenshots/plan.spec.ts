@@ -12,7 +12,7 @@ test('the checklist', async ({ openApp, samples }) => {
   await capture(page, 'plan-checklist');
   await row(page, 'If things change suddenly').click();
   await capture(page, 'plan-checklist-open');
-  await row(page, 'Agree who drives').click();
+  await row(page, 'Ask what you can do at home').click();
   await field(page, 'Your note').waitFor();
   await capture(page, 'plan-checklist-item');
 });
@@ -46,7 +46,7 @@ test('articles and help', async ({ openApp, samples }) => {
 test('help before signing in', async ({ openApp }) => {
   const page = await openApp(null, { locale: 'de-DE' });
   await press(page, 'Get help now');
-  await row(page, 'Somewhere else').scrollIntoViewIfNeeded();
+  await tab(page, 'For you').click();
   await capture(page, 'help-signed-out');
   await row(page, 'Somewhere else').click();
   await capture(page, 'help-regions');

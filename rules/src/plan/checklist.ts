@@ -8,11 +8,13 @@ export const CHECKLIST_SECTIONS = [...BEFORE, ...AFTER] as const;
 export type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
 
 export type ChecklistItem = {
-  /** Members' ticks, notes and pins hang on it, so it never changes. */
+  /** Referenced by checklist progress and pins, so it must never change. */
   id: string;
   section: ChecklistSection;
   text: string;
   why: string;
+  /** The `id` of a related `Resource`. */
+  articleId: string | null;
   order: number;
 };
 

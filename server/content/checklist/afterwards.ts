@@ -1,10 +1,13 @@
-import type { WrittenItem } from '../written';
+import { firstFewDays } from '../articles/memorial/firstFewDays';
+import { keepsakes } from '../articles/memorial/keepsakes';
+import type { ChecklistItemContent } from '../types';
 
-export const afterwards: WrittenItem[] = [
+export const afterwards: ChecklistItemContent[] = [
   {
     id: 'lean-on',
     text: 'Choose someone to lean on',
     why: 'One person who understands what this animal was to you is enough.',
+    articleId: firstFewDays.id,
   },
   {
     id: 'tell-vet',
@@ -35,5 +38,6 @@ export const afterwards: WrittenItem[] = [
     id: 'their-things',
     text: 'Decide about their things, when you’re ready',
     why: 'The bed can stay where it is for as long as you like.',
+    articleId: keepsakes.id,
   },
 ];

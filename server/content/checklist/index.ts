@@ -1,7 +1,7 @@
 import { CHECKLIST_SECTIONS } from '@sunpatch/rules/plan/checklist';
 import type { ChecklistItem, ChecklistSection } from '@sunpatch/rules/plan/checklist';
 
-import type { WrittenItem } from '../written';
+import type { ChecklistItemContent } from '../types';
 import { aftercare } from './aftercare';
 import { afterwards } from './afterwards';
 import { suddenChange } from './suddenChange';
@@ -10,7 +10,7 @@ import { timeTogether } from './timeTogether';
 import { vet } from './vet';
 import { whatMatters } from './whatMatters';
 
-const WRITTEN: Record<ChecklistSection, WrittenItem[]> = {
+const ITEMS_BY_SECTION: Record<ChecklistSection, ChecklistItemContent[]> = {
   what_matters: whatMatters,
   vet,
   sudden_change: suddenChange,
@@ -21,5 +21,5 @@ const WRITTEN: Record<ChecklistSection, WrittenItem[]> = {
 };
 
 export const CHECKLIST: ChecklistItem[] = CHECKLIST_SECTIONS.flatMap((section) =>
-  WRITTEN[section].map((item) => ({ ...item, section })),
+  ITEMS_BY_SECTION[section].map((item) => ({ articleId: null, ...item, section })),
 ).map((item, index) => ({ ...item, order: index + 1 }));

@@ -1,6 +1,7 @@
-import type { WrittenItem } from '../written';
+import { whenToCall } from '../articles/care/whenToCall';
+import type { ChecklistItemContent } from '../types';
 
-export const suddenChange: WrittenItem[] = [
+export const suddenChange: ChecklistItemContent[] = [
   {
     id: 'who-drives',
     text: 'Agree who drives, day or night',
@@ -15,6 +16,7 @@ export const suddenChange: WrittenItem[] = [
     id: 'at-home',
     text: 'Ask what you can do at home',
     why: 'Your vet can tell you what is safe to try, and what means leaving at once.',
+    articleId: whenToCall.id,
   },
   {
     id: 'how-far',

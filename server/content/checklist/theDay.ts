@@ -1,6 +1,7 @@
-import type { WrittenItem } from '../written';
+import { euthanasia } from '../articles/care/euthanasia';
+import type { ChecklistItemContent } from '../types';
 
-export const theDay: WrittenItem[] = [
+export const theDay: ChecklistItemContent[] = [
   {
     id: 'home-or-clinic',
     text: 'Choose home or the clinic',
@@ -10,6 +11,7 @@ export const theDay: WrittenItem[] = [
     id: 'who-is-there',
     text: 'Decide who will be there',
     why: 'You can stay for all of it, part of it or none. Each can be done with love.',
+    articleId: euthanasia.id,
   },
   {
     id: 'consent-and-payment',
@@ -20,11 +22,13 @@ export const theDay: WrittenItem[] = [
     id: 'each-step',
     text: 'Ask your vet to explain each step',
     why: 'A sedative often comes first. It can take up to 15 minutes, and you can stay close.',
+    articleId: euthanasia.id,
   },
   {
     id: 'what-you-may-see',
     text: 'Know what you may see',
     why: 'Eyes may stay open, a reflex breath may come and the bladder may empty. These are not signs of pain.',
+    articleId: euthanasia.id,
   },
   {
     id: 'comforts',

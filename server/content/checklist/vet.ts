@@ -1,6 +1,9 @@
-import type { WrittenItem } from '../written';
+import { dailyScore } from '../articles/care/dailyScore';
+import { noticingPain } from '../articles/care/noticingPain';
+import { wonderingWhen } from '../articles/care/wonderingWhen';
+import type { ChecklistItemContent } from '../types';
 
-export const vet: WrittenItem[] = [
+export const vet: ChecklistItemContent[] = [
   {
     id: 'what-to-expect',
     text: 'Ask what is likely to happen next',
@@ -15,16 +18,19 @@ export const vet: WrittenItem[] = [
     id: 'pain-plan',
     text: 'Ask how pain would show, and what to do',
     why: 'Animals often hurt quietly, and each illness has its own signs.',
+    articleId: noticingPain.id,
   },
   {
     id: 'natural-death',
     text: 'Ask what a natural death would be like',
     why: 'It is not always peaceful, and it still needs comfort care from a vet.',
+    articleId: wonderingWhen.id,
   },
   {
     id: 'the-window',
     text: 'Talk about how you’ll know',
     why: 'There is usually a stretch of time when the choice is kind, not one right day.',
+    articleId: wonderingWhen.id,
   },
   {
     id: 'costs',
@@ -35,5 +41,6 @@ export const vet: WrittenItem[] = [
     id: 'share-report',
     text: 'Share a vet report before the next visit',
     why: 'Many pets perk up at the clinic. Your record shows how things are at home.',
+    articleId: dailyScore.id,
   },
 ];

@@ -1,6 +1,8 @@
-import type { WrittenItem } from '../written';
+import { wonderingWhen } from '../articles/care/wonderingWhen';
+import { yourself } from '../articles/care/yourself';
+import type { ChecklistItemContent } from '../types';
 
-export const whatMatters: WrittenItem[] = [
+export const whatMatters: ChecklistItemContent[] = [
   {
     id: 'good-day',
     text: 'Describe what a good day looks like',
@@ -15,6 +17,7 @@ export const whatMatters: WrittenItem[] = [
     id: 'spare-them',
     text: 'Write down what you want to spare them',
     why: 'It is easier to think about this on a calm day than on a frightening one.',
+    articleId: wonderingWhen.id,
   },
   {
     id: 'money',
@@ -25,6 +28,7 @@ export const whatMatters: WrittenItem[] = [
     id: 'time-and-strength',
     text: 'Think about your own time and strength',
     why: 'Lifting, cleaning and broken nights are part of the picture. So are you.',
+    articleId: yourself.id,
   },
   {
     id: 'who-decides',

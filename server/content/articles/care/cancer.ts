@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const cancer: WrittenArticle = {
+export const cancer: ArticleContent = {
   id: 'b95a0e72-c8d4-41f6-a37b-62e9d4f108ac',
   title: 'Living with cancer',
   summary: 'Questions to ask, and staying safe during treatment.',

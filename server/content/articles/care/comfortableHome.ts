@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const comfortableHome: WrittenArticle = {
+export const comfortableHome: ArticleContent = {
   id: 'e6047b3d-95f1-4a8c-b2d9-1c58a7e3f460',
   title: 'A comfortable home, and arthritis',
   summary: 'Small changes that give a stiff old body its day back.',

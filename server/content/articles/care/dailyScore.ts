@@ -1,8 +1,8 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const dailyScore: WrittenArticle = {
+export const dailyScore: ArticleContent = {
   id: ARTICLE_IDS.dailyScore,
   title: 'How the daily score works',
   summary: 'What the number is for, and what it cannot tell you.',

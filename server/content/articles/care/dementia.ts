@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const dementia: WrittenArticle = {
+export const dementia: ArticleContent = {
   id: '6b1d47e9-f0a3-4c85-bd26-38c5e9a0714f',
   title: 'Living with dementia',
   summary: 'When they seem lost at home, and the nights are long.',

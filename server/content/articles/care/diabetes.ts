@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const diabetes: WrittenArticle = {
+export const diabetes: ArticleContent = {
   id: '0f3e9c68-5d21-4b7a-86c4-a9b17e52d3f0',
   title: 'Living with diabetes',
   summary: 'A steady routine, and how to recognise low blood sugar.',

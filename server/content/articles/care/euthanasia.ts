@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const euthanasia: WrittenArticle = {
+export const euthanasia: ArticleContent = {
   id: '48a6f1d3-b72e-4905-8c9b-e15d03a7f6c8',
   title: 'What happens at euthanasia',
   summary: 'Each step in plain words, for when you want to know.',

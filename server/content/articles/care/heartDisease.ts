@@ -1,8 +1,8 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const heartDisease: WrittenArticle = {
+export const heartDisease: ArticleContent = {
   id: ARTICLE_IDS.heartDisease,
   title: 'Living with heart disease',
   summary: 'Counting breaths while they sleep, and what else to watch.',

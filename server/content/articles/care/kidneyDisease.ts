@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const kidneyDisease: WrittenArticle = {
+export const kidneyDisease: ArticleContent = {
   id: '84d2f6a1-3b7c-4e09-9f58-d0a6c1b5e237',
   title: 'Living with kidney disease',
   summary: 'Water, appetite, and the days when the bowl stays full.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const noticingPain: WrittenArticle = {
+export const noticingPain: ArticleContent = {
   id: '31c8e5f0-6a9d-47b2-8e13-f74b0a2d69c5',
   title: 'Noticing pain',
   summary: 'It is usually quiet, and it can often be eased.',

@@ -1,8 +1,8 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const whenToCall: WrittenArticle = {
+export const whenToCall: ArticleContent = {
   id: ARTICLE_IDS.whenToCall,
   title: 'When to call the vet at once',
   summary: 'The signs that shouldn’t wait until morning.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const wonderingWhen: WrittenArticle = {
+export const wonderingWhen: ArticleContent = {
   id: 'd27c8b05-4e96-4f31-9a0d-7b3f61c8e5a2',
   title: 'Wondering whether it is time',
   summary: 'Ways to think about a question with no exact answer.',

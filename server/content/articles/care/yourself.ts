@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const yourself: WrittenArticle = {
+export const yourself: ArticleContent = {
   id: 'a3f70c2b-19e8-46d4-b5a1-4d8e2c96b07e',
   title: 'Looking after yourself',
   summary: 'Caring is work, even when it is done for love.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const anniversaries: WrittenArticle = {
+export const anniversaries: ArticleContent = {
   id: '26f4b8c1-e97d-4308-bc52-d4a07f1e693a',
   title: 'Anniversaries',
   summary: 'When the date comes round, and when grief comes without one.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const beforeTheLoss: WrittenArticle = {
+export const beforeTheLoss: ArticleContent = {
   id: '57b0c3e8-8f4a-4167-b9e2-c6d1f05a938b',
   title: 'Grieving before the loss',
   summary: 'Missing them while they are still beside you.',

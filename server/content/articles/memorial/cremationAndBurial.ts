@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const cremationAndBurial: WrittenArticle = {
+export const cremationAndBurial: ArticleContent = {
   id: '1c69d8f7-2e05-4ab1-97d3-50f8a4e6c2b9',
   title: 'Cremation and burial',
   summary: 'The choices, and what to ask before you make one.',

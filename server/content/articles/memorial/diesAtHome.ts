@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const diesAtHome: WrittenArticle = {
+export const diesAtHome: ArticleContent = {
   id: 'f18b5e40-a6c7-4d93-82ef-9c04b7d1a356',
   title: 'If your pet dies at home',
   summary: 'What to do, one step at a time.',

@@ -1,8 +1,8 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const firstFewDays: WrittenArticle = {
+export const firstFewDays: ArticleContent = {
   id: ARTICLE_IDS.firstFewDays,
   title: 'The first few days',
   summary: 'When the house is too quiet.',

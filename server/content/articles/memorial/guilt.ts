@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const guilt: WrittenArticle = {
+export const guilt: ArticleContent = {
   id: '93e4a7b6-d150-482f-ac68-2f7b9e3c05d1',
   title: 'Guilt and second-guessing',
   summary: 'Too soon, too late, and all the if-onlys.',

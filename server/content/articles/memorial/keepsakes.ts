@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const keepsakes: WrittenArticle = {
+export const keepsakes: ArticleContent = {
   id: 'e0d61a74-5b89-4c2e-a1f5-37c9b8e4d620',
   title: 'Keepsakes and ceremonies',
   summary: 'Something to hold, and a way to say goodbye.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const otherPets: WrittenArticle = {
+export const otherPets: ArticleContent = {
   id: '7a85e2d9-c31b-40f7-9e64-b8f2a5c7d013',
   title: 'Your other pets',
   summary: 'How they may take it, and what steadies them.',

@@ -1,6 +1,6 @@
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const tellingChildren: WrittenArticle = {
+export const tellingChildren: ArticleContent = {
   id: 'cb2f9146-70d8-4e5c-83a7-1e9a6d4b2f05',
   title: 'Telling children',
   summary: 'Honest, simple words, and room for questions.',

@@ -1,8 +1,8 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
-import type { WrittenArticle } from '../../written';
+import type { ArticleContent } from '../../types';
 
-export const writingATribute: WrittenArticle = {
+export const writingATribute: ArticleContent = {
   id: ARTICLE_IDS.writingATribute,
   title: 'Writing a tribute',
   summary: 'You don’t need to be a writer. You only need to have known them.',

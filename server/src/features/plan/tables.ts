@@ -69,6 +69,7 @@ export const checklistItems = pgTable('checklist_items', {
   section: text({ enum: CHECKLIST_SECTIONS }).notNull(),
   text: text().notNull(),
   why: text().notNull(),
+  articleId: uuid(),
   order: integer().notNull(),
 });
 

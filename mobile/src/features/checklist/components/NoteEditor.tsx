@@ -20,6 +20,7 @@ import { useSync } from '@/sync';
 
 import type { ChecklistEntry } from '../hooks/useChecklist';
 import { EntryTick } from './EntryTick';
+import { RelatedLinks } from './RelatedLinks';
 
 const noteSchema = planKinds.checklistProgress.content.pick(['note']);
 
@@ -30,15 +31,15 @@ export function NoteEditor({ entry, title }: Props): ReactNode {
   const navigation = useNavigation();
   const sync = useSync();
   const { section, text, why, progress } = entry;
-  const place = { petId: entry.petId, itemId: entry.id };
-  const pin = usePinAction('checklist_item', checklistPinId(place));
+  const progressKey = { petId: entry.petId, itemId: entry.id };
+  const pinAction = usePinAction('checklist_item', checklistPinId(progressKey));
   const form = useCheckedForm(noteSchema, { note: progress?.note ?? '' });
-  const draft = useDraft(form, `checklist/${checklistPinId(place)}`, progress?.rev);
+  const draft = useDraft(form, `checklist/${checklistPinId(progressKey)}`, progress?.rev);
 
-  async function save({ note }: { note?: string | null }): Promise<void> {
+  async function saveNote({ note }: { note?: string | null }): Promise<void> {
     await sync.save(
       'checklistProgress',
-      { ...place, done: progress?.done ?? false, note },
+      { ...progressKey, done: progress?.done ?? false, note },
       { basedOn: draft.basedOn },
     );
     draft.forget();
@@ -46,7 +47,11 @@ export function NoteEditor({ entry, title }: Props): ReactNode {
   }
 
   return (
-    <Page title={title} actions={[pin]} footer={<SubmitButton form={form} onSave={save} />}>
+    <Page
+      title={title}
+      actions={[pinAction]}
+      footer={<SubmitButton form={form} onSave={saveNote} />}
+    >
       <Card tone="blue">
         <Copy variant="small">{t(`checklist.sections.${section}`)}</Copy>
         <Copy variant="title" role="heading">
@@ -70,6 +75,7 @@ export function NoteEditor({ entry, title }: Props): ReactNode {
         lines={6}
         most={MOST_CHARACTERS.checklistNote}
       />
+      <RelatedLinks entry={entry} />
     </Page>
   );
 }

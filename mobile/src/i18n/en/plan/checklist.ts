@@ -9,6 +9,11 @@ export const checklist = {
   editNote: 'Edit note',
   note: 'Your note',
   noteHint: 'Only you see this, unless you share your plan as a PDF.',
+  screenLinks: {
+    VetNumbers: 'Keep the numbers one tap away',
+    VetReport: 'Make a vet report',
+    WhatMatters: 'Keep an eye on their favourite things',
+  },
   sections: {
     what_matters: 'What matters most',
     vet: 'Talking with your vet',
