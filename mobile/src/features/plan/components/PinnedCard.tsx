@@ -11,39 +11,39 @@ import { useChosenPet } from '@/features/pets';
 
 import { usePinnedItems } from '../hooks/usePinnedItems';
 
-const SHOWN_AT_FIRST = 6;
+const COLLAPSED_ITEM_COUNT = 6;
 
 export function PinnedCard(): ReactNode {
   const { t } = useTranslation();
   const [pet] = useChosenPet();
-  // Today opens first, so asking here also saves the checklist and articles before they are needed.
+  // Today is the initial screen, so this query also prefetches the content for offline use.
   const { checklist } = useGuidance();
   const items = usePinnedItems();
-  const [showsAll, setShowsAll] = useState(false);
+  const [isExpanded, setExpanded] = useState(false);
   if (items.length === 0 && (!checklist || pet?.status !== 'living')) return null;
 
-  const fold = {
-    label: showsAll ? t('pins.showFewer') : t('pins.showAll', { count: items.length }),
-    onPress: () => setShowsAll(!showsAll),
+  const toggleAction = {
+    label: isExpanded ? t('pins.showFewer') : t('pins.showAll', { count: items.length }),
+    onPress: () => setExpanded(!isExpanded),
   };
 
   return (
     <Card
       title={t('pins.title')}
-      action={items.length > SHOWN_AT_FIRST ? fold : undefined}
+      action={items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}
       testID="pinned"
     >
       {items.length === 0 && <Copy variant="quiet">{t('pins.empty')}</Copy>}
       {items
-        .slice(0, showsAll ? undefined : SHOWN_AT_FIRST)
-        .map(({ pin, title, facts = [], open }) => (
+        .slice(0, isExpanded ? undefined : COLLAPSED_ITEM_COUNT)
+        .map(({ pin, title, details = [], onPress }) => (
           <ListRow
             key={`${pin.targetType}/${pin.targetId}`}
             glyph="pin"
             title={title}
-            detail={[t(`pins.kinds.${pin.targetType}`), ...facts].filter(Boolean).join(' · ')}
+            detail={[t(`pins.kinds.${pin.targetType}`), ...details].filter(Boolean).join(' · ')}
             trailing={pin.pending ? <PendingTag of={pin} /> : undefined}
-            onPress={open}
+            onPress={onPress}
           />
         ))}
     </Card>

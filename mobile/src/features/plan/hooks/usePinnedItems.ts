@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { compareText } from '@sunpatch/rules/days';
 import { checklistPlaceOf } from '@sunpatch/rules/plan/pins';
 import type { PinTarget } from '@sunpatch/rules/plan/pins';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePinnedPosts } from '@/features/community';
 import { useGuidance } from '@/features/guidance';
 import { useChosenPet, usePets } from '@/features/pets';
 import { useTasks } from '@/features/tasks';
@@ -12,67 +12,78 @@ import { useDueWords } from '@/hooks/useDueWords';
 import { useRecords } from '@/sync';
 import type { Saved } from '@/sync';
 
-type Target = { title: string; facts?: (string | false | null)[]; open: () => void };
+type ResolvedTarget = { title: string; details?: (string | false | null)[]; onPress: () => void };
 
-export type PinnedItem = Target & { pin: Saved<'pin'> };
+/** Returns undefined when `targetId` is deleted, hidden or not on this device. */
+type TargetResolver = (targetId: string) => ResolvedTarget | undefined;
 
-function useTargets(postIds: string[]): Record<PinTarget, (id: string) => Target | undefined> {
+export type PinnedItem = ResolvedTarget & { pin: Saved<'pin'> };
+
+function useTargetResolvers(postIds: string[]): Record<PinTarget, TargetResolver> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dueWords = useDueWords();
   const { checklist, articles } = useGuidance();
-  const posts: { id: string; title: string }[] = [];
+  const posts = usePinnedPosts(postIds);
   const pets = usePets();
-  const [chosen] = useChosenPet();
+  const [selectedPet] = useChosenPet();
   const tasks = useTasks();
 
+  const resolveTask: TargetResolver = (taskId) => {
+    const task = tasks.find(({ id }) => id === taskId);
+    if (!task) return undefined;
+    return {
+      title: task.title,
+      details: [task.done ? t('tasks.groups.done') : task.dueAt && dueWords.full(task.dueAt)],
+      onPress: () => navigation.navigate('TaskEditor', { taskId }),
+    };
+  };
+
+  const resolveChecklistItem: TargetResolver = (targetId) => {
+    const { petId, itemId } = checklistPlaceOf(targetId);
+    const pet = pets.find(({ id }) => id === petId);
+    const item = checklist?.find(({ id }) => id === itemId);
+    if (!pet || !item) return undefined;
+    return {
+      title: item.text,
+      details: [pet !== selectedPet && pet.name, t(`checklist.sections.${item.section}`)],
+      onPress: () => navigation.navigate('ChecklistItem', { petId, itemId }),
+    };
+  };
+
+  const resolveArticle: TargetResolver = (articleId) => {
+    const article = articles?.find(({ id }) => id === articleId);
+    if (!article) return undefined;
+    return {
+      title: article.title,
+      onPress: () => navigation.navigate('Article', { id: articleId }),
+    };
+  };
+
+  const resolvePost: TargetResolver = (postId) => {
+    const post = posts.find(({ id }) => id === postId);
+    if (!post) return undefined;
+    return { title: post.title, onPress: () => navigation.navigate('Post', { postId }) };
+  };
+
   return {
-    task(taskId) {
-      const task = tasks.find(({ id }) => id === taskId);
-      if (!task) return undefined;
-      return {
-        title: task.title,
-        facts: [task.done ? t('tasks.groups.done') : task.dueAt && dueWords.full(task.dueAt)],
-        open: () => navigation.navigate('TaskEditor', { taskId }),
-      };
-    },
-    checklist_item(targetId) {
-      const place = checklistPlaceOf(targetId);
-      const pet = pets.find(({ id }) => id === place.petId);
-      const item = checklist?.find(({ id }) => id === place.itemId);
-      if (!pet || !item) return undefined;
-      return {
-        title: item.text,
-        facts: [pet !== chosen && pet.name, t(`checklist.sections.${item.section}`)],
-        open: () => navigation.navigate('ChecklistItem', place),
-      };
-    },
-    resource(id) {
-      const article = articles?.find((each) => each.id === id);
-      return (
-        article && { title: article.title, open: () => navigation.navigate('Article', { id }) }
-      );
-    },
-    post(postId) {
-      const post = posts.find(({ id }) => id === postId);
-      return post && { title: post.title, open: () => navigation.navigate('Post', { postId }) };
-    },
+    task: resolveTask,
+    checklist_item: resolveChecklistItem,
+    resource: resolveArticle,
+    post: resolvePost,
   };
 }
 
-/** Newest first, without those whose target is gone or hidden. */
+/** Returns the pins whose target resolves, newest first. */
 export function usePinnedItems(): PinnedItem[] {
   const { records: pins } = useRecords('pin');
-  const postIds = useMemo(
-    () => pins.filter((pin) => pin.targetType === 'post').map((pin) => pin.targetId),
-    [pins],
-  );
-  const targets = useTargets(postIds);
+  const postIds = pins.filter((pin) => pin.targetType === 'post').map((pin) => pin.targetId);
+  const resolvers = useTargetResolvers(postIds);
 
   return [...pins]
     .sort((a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(a.targetId, b.targetId))
     .flatMap((pin) => {
-      const target = targets[pin.targetType](pin.targetId);
+      const target = resolvers[pin.targetType](pin.targetId);
       return target ? [{ ...target, pin }] : [];
     });
 }
