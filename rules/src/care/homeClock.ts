@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
-
 import type { Day } from '../days';
+import { isTimeZone } from '../pets/timeZone';
 
 /** What schedules need to know of a pet. One without a time zone keeps this device's. */
 export type PetAtHome = { timeZone?: string | null; passedOn: Day | null };
@@ -13,19 +12,48 @@ type Zone = PetAtHome['timeZone'];
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-/** Zones come from the operating system, and an old one lacks the newest names. */
-export function knowsZone(zone: string): boolean {
-  return !Number.isNaN(tzOffset(zone, new Date()));
+// Numeric fields only: on Hermes, `timeZoneName: 'longOffset'` is unreliable without a polyfill.
+const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+};
+
+// Cached because constructing an `Intl.DateTimeFormat` is slow.
+const formattersByZone = new Map<string, Intl.DateTimeFormat | null>();
+
+/** Null if the operating system's time zone database lacks `timeZone`. */
+function getFormatter(timeZone: string): Intl.DateTimeFormat | null {
+  let formatter = formattersByZone.get(timeZone);
+  if (formatter === undefined) {
+    formatter = isTimeZone(timeZone)
+      ? new Intl.DateTimeFormat('en-US', { timeZone, ...WALL_CLOCK_FORMAT })
+      : null;
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
 }
 
-function offsetMs(zone: Zone, at: number): number {
-  const minutes = zone ? tzOffset(zone, new Date(at)) : NaN;
-  return (Number.isNaN(minutes) ? -new Date(at).getTimezoneOffset() : minutes) * MINUTE_MS;
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return getFormatter(timeZone) !== null;
+}
+
+/** The UTC offset of `timeZone` at `epochMs`, or the device's if it is absent or unsupported. */
+function getUtcOffsetMs(timeZone: Zone, epochMs: number): number {
+  const formatter = timeZone ? getFormatter(timeZone) : null;
+  if (!formatter) return -new Date(epochMs).getTimezoneOffset() * MINUTE_MS;
+  const [month, day, year, hour, minute] = formatter.format(epochMs).split(/\D+/).map(Number);
+  // With `hour12: false`, some engines format the hour after midnight as 24.
+  const wallClockMs = Date.UTC(year!, month! - 1, day, hour! % 24, minute);
+  return wallClockMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
 }
 
 export function homeMoment(zone: Zone, instant: number | string): HomeMoment {
   const at = new Date(instant).getTime();
-  const wall = new Date(at + offsetMs(zone, at)).toISOString();
+  const wall = new Date(at + getUtcOffsetMs(zone, at)).toISOString();
   return { day: wall.slice(0, 10), time: wall.slice(11, 16) };
 }
 
@@ -35,12 +63,12 @@ export function homeMoment(zone: Zone, instant: number | string): HomeMoment {
  */
 export function instantAtHome(zone: Zone, { day, time }: HomeMoment): number {
   const wall = Date.parse(`${day}T${time}:00Z`);
-  const [before, after] = [-24, 24].map((hours) => offsetMs(zone, wall + hours * HOUR_MS));
-  const fits = (offset: number): boolean => offsetMs(zone, wall - offset) === offset;
+  const [before, after] = [-24, 24].map((hours) => getUtcOffsetMs(zone, wall + hours * HOUR_MS));
+  const fits = (offset: number): boolean => getUtcOffsetMs(zone, wall - offset) === offset;
   return wall - (before === after || fits(before!) || !fits(after!) ? before! : after!);
 }
 
 /** Whether this device's clock differs from the home's. */
 export function isAwayFromHome(zone: Zone, now: number): boolean {
-  return offsetMs(zone, now) !== offsetMs(null, now);
+  return getUtcOffsetMs(zone, now) !== getUtcOffsetMs(null, now);
 }

@@ -1,4 +1,4 @@
-import { isAwayFromHome, knowsZone } from '@sunpatch/rules/care/homeClock';
+import { isAwayFromHome, isSupportedTimeZone } from '@sunpatch/rules/care/homeClock';
 import { placeOfZone } from '@sunpatch/rules/care/zones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export function HomeTimeNote({ pet, now }: { pet: HeldPet; now: number }): React
   if (!timeZone) return null;
   const words = { name, zone: placeOfZone(timeZone) };
 
-  if (!knowsZone(timeZone)) {
+  if (!isSupportedTimeZone(timeZone)) {
     return <Callout tone="monitor" glyph="globe-outline" message={t('doses.unknownZone', words)} />;
   }
   return (

@@ -1,4 +1,4 @@
-import { homeMoment, knowsZone } from '@sunpatch/rules/care/homeClock';
+import { homeMoment, isSupportedTimeZone } from '@sunpatch/rules/care/homeClock';
 import { LISTED_ZONES, placeOfZone, zoneMatches } from '@sunpatch/rules/care/zones';
 import { localTimeZone } from '@sunpatch/rules/pets/timeZone';
 import { useState } from 'react';
@@ -35,7 +35,7 @@ export function HomeZoneScreen({ route, navigation }: StackProps<'HomeZone'>): R
   const zones = [...new Set(search.trim() ? [...nearest, ...LISTED_ZONES] : nearest)]
     .filter((zone) => zoneMatches(zone, search))
     .slice(0, MOST_MATCHES)
-    .filter(knowsZone);
+    .filter(isSupportedTimeZone);
 
   function detailOf(zone: string): string {
     const clock = t('medicines.zoneNow', { time: formats.clock(homeMoment(zone, now).time) });
