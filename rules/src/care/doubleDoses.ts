@@ -1,27 +1,53 @@
-import { compareEntries, slotKey } from './doses';
+import { compareEntries } from './doses';
 import type { Dose } from './doses';
 import { HOUR_MS } from './homeClock';
+import { scheduleOn } from './medicines';
+import type { Medicine } from './medicines';
+import { timesOn } from './schedule';
 
-/** Two people who give an as-needed medicine this close together may each have meant the one dose. */
-const SAME_NEED_MS = 2 * HOUR_MS;
+/** Two members' unscheduled records this close together may describe the same dose. */
+const DUPLICATE_WINDOW_MS = 2 * HOUR_MS;
 
-/** Each dose that has more than one record, as its records, oldest first. */
-export function findDoubleDoses<Row extends Dose>(doses: readonly Row[]): Row[][] {
-  const groups: Row[][] = [];
-  const open = new Map<string, Row[]>();
+/** False for an as-needed `dose`, and for one whose `dueTime` a schedule edit has since removed. */
+function isScheduledDose({ day, dueTime }: Dose, medicine: Medicine | undefined): boolean {
+  if (!medicine || !dueTime) return false;
+  return timesOn(scheduleOn(medicine, day), day).includes(dueTime);
+}
 
-  for (const dose of [...doses].sort(compareEntries)) {
-    const { medicineId, day, dueTime, at } = dose;
-    const key = dueTime ? slotKey(medicineId, day, dueTime) : medicineId;
-    const group = open.get(key);
-    if (group && (dueTime || Date.parse(at) - Date.parse(group.at(-1)!.at) <= SAME_NEED_MS)) {
-      group.push(dose);
-    } else {
-      groups.push([dose]);
-      open.set(key, groups.at(-1)!);
-    }
-  }
-  return groups.filter(([first, ...rest]) =>
-    rest.some(({ dueTime, authorId }) => dueTime !== null || authorId !== first!.authorId),
+function isSameDose(earlier: Dose, later: Dose, medicine: Medicine | undefined): boolean {
+  if (later.dueTime && later.dueTime === earlier.dueTime && later.day === earlier.day) return true;
+  return (
+    later.authorId !== earlier.authorId &&
+    Date.parse(later.at) - Date.parse(earlier.at) <= DUPLICATE_WINDOW_MS &&
+    !(isScheduledDose(earlier, medicine) && isScheduledDose(later, medicine))
   );
+}
+
+/** Groups one medicine's `doses`, which are sorted by `at`, by the dose that each describes. */
+function groupDuplicates<Row extends Dose>(doses: Row[], medicine: Medicine | undefined): Row[][] {
+  const groups: Row[][] = [];
+  for (const dose of doses) {
+    const group = groups.find((records) =>
+      records.some((record) => isSameDose(record, dose, medicine)),
+    );
+    if (group) group.push(dose);
+    else groups.push([dose]);
+  }
+  return groups;
+}
+
+/** Returns the records, oldest first, of each dose that was recorded more than once. */
+export function findDoubleDoses<Row extends Dose>(
+  doses: readonly Row[],
+  medicines: readonly Medicine[],
+): Row[][] {
+  const medicineIds = new Set(doses.map(({ medicineId }) => medicineId));
+  return [...medicineIds]
+    .flatMap((medicineId) =>
+      groupDuplicates(
+        doses.filter((dose) => dose.medicineId === medicineId).sort(compareEntries),
+        medicines.find(({ id }) => id === medicineId),
+      ),
+    )
+    .filter((records) => records.length > 1);
 }

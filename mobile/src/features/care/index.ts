@@ -1,4 +1,4 @@
-export { DoubleDoseNotices, selectDoseReminders } from '@/features/doses';
+export { DoubleDoseNotices, OtherPetsDueDoses } from '@/features/doses';
 
 export { CareShortcuts } from './components/CareShortcuts';
 export { TodaysCare } from './components/TodaysCare';

@@ -9,25 +9,20 @@ import { selectCircle, selectUnsentFor } from './selectors';
 export const CHECK_INS = 'checkIns';
 
 /**
- * Fetches when the others last synced. After a sync that left nothing unsent, it also tells them
- * of this one. Resolves to whether the server answered.
+ * Dispatch after a completed sync. Fetches the other members' check-ins, and records this member's
+ * unless the outbox still holds an entry for a shared pet.
  */
-export function swapCheckIns({
-  justSynced,
-}: {
-  justSynced: boolean;
-}): MemberThunk<Promise<boolean>> {
+export function exchangeCheckIns(): MemberThunk<Promise<void>> {
   return async (dispatch, getState, { client }) => {
     const state = getState();
-    const isAllSent = selectCircle(state).every(
-      ({ petId }) => selectUnsentFor(state, petId).length === 0,
+    const hasUnsentEntries = selectCircle(state).some(
+      ({ petId }) => selectUnsentFor(state, petId).length > 0,
     );
-    const tells = justSynced && isAllSent && !state.session.profile.suspended;
-    // A failure leaves the older times on show, which errs on the side of care.
-    const reply = await client
-      .request<Paged<CheckIn>>({ method: tells ? 'POST' : 'GET', url: '/check-ins' })
+    const method = hasUnsentEntries || state.session.profile.suspended ? 'GET' : 'POST';
+    // A failed request keeps the stored times, which can only understate how recent a sync was.
+    const response = await client
+      .request<Paged<CheckIn>>({ method, url: '/check-ins' })
       .catch(() => null);
-    if (reply) await dispatch(keepValue(CHECK_INS, reply.data.items));
-    return reply !== null;
+    if (response) await dispatch(keepValue(CHECK_INS, response.data.items));
   };
 }

@@ -1,3 +1,4 @@
+export { OtherPetsDueDoses } from './components/OtherPetsDueDoses';
 export { DoubleDoseNotices } from './components/DoubleDoseNotices';
 export { HomeTimeNote } from './components/HomeTimeNote';
 export { TodaysDoses } from './components/TodaysDoses';

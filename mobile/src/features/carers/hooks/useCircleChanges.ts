@@ -71,7 +71,6 @@ export function useCircleChanges({ id: petId, name }: HeldPet): CircleChanges {
       if (!isSure) return;
       await sync.giveUpPet(petId, `/pets/${petId}/carers/${memberId}`);
       navigation.dispatch(StackActions.popToTop());
-      toast(t('circle.left', { name }));
     },
   };
 }

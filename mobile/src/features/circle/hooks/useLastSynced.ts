@@ -1,39 +1,39 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { homeMoment } from '@sunpatch/rules/care/homeClock';
 import type { CheckIn } from '@sunpatch/rules/circle/kind';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHomeClock } from '@/hooks/useHomeClock';
 import { useKept } from '@/services/storage/useKept';
-import { useMemberDispatch } from '@/services/store';
 import { useSync } from '@/sync';
 
-import { CHECK_INS, swapCheckIns } from '../checkIns';
+import { CHECK_INS } from '../checkIns';
 
-const REFRESH_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
-/** Says when someone last synced. Nobody is nudged for a sync with no news, so it asks while on show. */
-export function useLastSynced(zone: string | null): (memberId: string) => string {
+/** Returns a function that formats the time of the last sync by `memberId`, in `timeZone`. */
+export function useLastSynced(timeZone: string | null): (memberId: string) => string {
   const { t } = useTranslation();
-  const dispatch = useMemberDispatch();
   const sync = useSync();
-  const { when } = useHomeClock(zone);
+  const { today, when: formatMoment } = useHomeClock(timeZone);
   const [checkIns] = useKept<CheckIn[]>(CHECK_INS);
 
+  // A check-in emits no socket event, so poll while the screen has focus. Each poll is a full sync:
+  // fetching the times alone would show a recent time for entries that were not pulled yet.
   useFocusEffect(
     useCallback(() => {
-      async function refresh(): Promise<void> {
-        // A sync finds out why the server didn't answer, and raises the warning.
-        if (!(await dispatch(swapCheckIns({ justSynced: false })))) sync.syncSoon();
-      }
-      void refresh();
-      const timer = setInterval(refresh, REFRESH_MS);
+      sync.syncSoon();
+      const timer = setInterval(() => sync.syncSoon(), POLL_INTERVAL_MS);
       return () => clearInterval(timer);
-    }, [dispatch, sync]),
+    }, [sync]),
   );
 
   return (memberId) => {
-    const last = checkIns?.find((checkIn) => checkIn.memberId === memberId);
-    return last ? t('circle.lastSynced', { when: when(last.syncedAt) }) : t('circle.neverSynced');
+    const checkIn = checkIns?.find((candidate) => candidate.memberId === memberId);
+    if (!checkIn) return t('circle.neverSynced');
+    const moment = homeMoment(timeZone, checkIn.syncedAt);
+    const messageKey = moment.day === today ? 'circle.lastSyncedToday' : 'circle.lastSynced';
+    return t(messageKey, { when: formatMoment(moment, today) });
   };
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, instantAtHome } from '@sunpatch/rules/care/homeClock';
+import { instantAtHome } from '@sunpatch/rules/care/homeClock';
 import type { Day } from '@sunpatch/rules/days';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +17,6 @@ import type { Slot } from '../hooks/useDosesOfDay';
 import { AsNeededTile } from './AsNeededTile';
 import { HomeTimeNote } from './HomeTimeNote';
 import { SlotTile } from './SlotTile';
-
-/** A bedtime dose stays in today's list for this long, so that midnight doesn't hide it. */
-const CARRIED_OVER_MS = 4 * HOUR_MS;
 
 function groupByTime(slots: Slot[]): Slot[][] {
   const times = new Set(slots.map(({ day, time }) => day + time));
@@ -45,18 +42,16 @@ function Group({
   );
 }
 
-/** One day's doses, by time, with how far the list can be trusted. */
+/** The doses of `pet` on `day`, grouped by due time, below the circle's sync status. */
 export function DoseList({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
   const { t } = useTranslation();
-  const { now, today, when } = useHomeClock(pet.timeZone);
-  const { slots, eveSlots, asNeeded, ready } = useDosesOfDay(pet, day);
+  const { now, today, when: formatMoment } = useHomeClock(pet.timeZone);
+  const { slots, asNeeded, ready } = useDosesOfDay(pet, day);
   if (!ready) return <Waiting />;
 
   const isPast = day < today;
   const isLiving = pet.status === 'living';
-  const msSince = (slot: Slot): number => now - instantAtHome(pet.timeZone, slot);
-  const carried = eveSlots.filter((slot) => msSince(slot) <= CARRIED_OVER_MS);
-  const groups = groupByTime([...carried, ...slots]);
+  const groups = groupByTime(slots);
   const unscheduled = asNeeded.filter(({ records }) => isLiving || records.length > 0);
 
   return (
@@ -65,13 +60,14 @@ export function DoseList({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
       <HomeTimeNote pet={pet} now={now} />
       {isLiving && <LastSyncedLines pet={pet} />}
       {groups.map((group) => {
-        const title = when(group[0]!, day);
-        const standing = isPast ? 'past' : msSince(group[0]!) >= 0 ? 'due' : 'later';
-        const isWaiting = isLiving && group.some(({ records }) => records.length === 0);
+        const title = formatMoment(group[0]!, day);
+        const isDue = instantAtHome(pet.timeZone, group[0]!) <= now;
+        const timing = isPast ? 'past' : isDue ? 'due' : 'later';
+        const hasUnrecordedSlot = isLiving && group.some(({ records }) => records.length === 0);
         return (
-          <Group key={title} title={title} isDue={isWaiting && standing === 'due'}>
+          <Group key={title} title={title} isDue={hasUnrecordedSlot && timing === 'due'}>
             {group.map((slot) => (
-              <SlotTile key={slot.key} pet={pet} slot={slot} when={title} standing={standing} />
+              <SlotTile key={slot.key} pet={pet} slot={slot} timeLabel={title} timing={timing} />
             ))}
           </Group>
         );

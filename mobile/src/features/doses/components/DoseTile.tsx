@@ -36,7 +36,7 @@ export function DoseTile({
       </Inline>
       {amount !== null && <Copy variant="quiet">{amount}</Copy>}
       {records.map((dose) => (
-        <RecordLine key={dose.id} pet={pet} dose={dose} named={named} />
+        <RecordLine key={dose.id} pet={pet} dose={dose} doseLabel={named} />
       ))}
       {children}
     </Card>

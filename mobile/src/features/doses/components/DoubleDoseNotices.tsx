@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Dose } from '@sunpatch/rules/care/doses';
 import { findDoubleDoses } from '@sunpatch/rules/care/doubleDoses';
 import { lastDays } from '@sunpatch/rules/days';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,40 +13,54 @@ import { Inline, Stack } from '@/components/layout/Stack';
 import { usePets } from '@/features/pets';
 import type { HeldPet } from '@/features/pets';
 import { useToday } from '@/hooks/useClock';
+import { useToast } from '@/hooks/useToast';
 import { useKept } from '@/services/storage/useKept';
 import { useRecords } from '@/sync';
 
 import { useDoseLine } from '../hooks/useDoseLine';
 
-type Props = { pet: HeldPet; records: Dose[]; onSeen: () => void };
+type Props = { pet: HeldPet; records: Dose[]; onAcknowledge: () => void };
 
-// The most that always lies within this month and last, which are in memory from launch.
-const DAYS_WATCHED = 28;
+// The longest window that always fits in the current and previous month, which load at launch.
+const LOOKBACK_DAYS = 28;
 
-function Notice({ pet, records, onSeen }: Props): ReactNode {
+function DoubleDoseNotice({ pet, records, onAcknowledge }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lineOf = useDoseLine(pet);
-  const isTwice = records.filter(({ outcome }) => outcome === 'given').length > 1;
-  const words = { name: pet.name, medicine: records[0]!.name };
+  const toast = useToast();
+  const formatDose = useDoseLine(pet);
+  const isGivenTwice = records.filter(({ outcome }) => outcome === 'given').length > 1;
+  const title = t(isGivenTwice ? 'doses.givenTwice' : 'doses.disagree', {
+    name: pet.name,
+    medicine: records[0]!.name,
+  });
+
+  // The card may be scrolled out of view or behind another screen, so a toast announces it.
+  useEffect(() => {
+    const openTodayAction = {
+      label: t('doses.showNotice'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
+    };
+    toast(title, navigation.isFocused() ? undefined : openTodayAction);
+  }, [navigation, title, toast, t]);
 
   return (
-    <Card testID="double-dose" tone={isTwice ? 'difficult' : 'cream'}>
+    <Card testID="double-dose" tone={isGivenTwice ? 'difficult' : 'cream'}>
       <Stack role="alert" aria-live="polite">
         <Copy variant="heading" role="heading">
-          {t(isTwice ? 'doses.givenTwice' : 'doses.disagree', words)}
+          {title}
         </Copy>
         <Stack gap="hair">
           {records.map((dose) => (
             <Copy key={dose.id} variant="label">
-              {lineOf(dose)}
+              {formatDose(dose)}
             </Copy>
           ))}
         </Stack>
-        <Copy>{t(isTwice ? 'doses.givenTwiceBody' : 'doses.disagreeBody')}</Copy>
+        <Copy>{t(isGivenTwice ? 'doses.givenTwiceBody' : 'doses.disagreeBody')}</Copy>
       </Stack>
       <Inline wrap>
-        {isTwice && (
+        {isGivenTwice && (
           <ActionButton
             small
             grow
@@ -56,30 +70,44 @@ function Notice({ pet, records, onSeen }: Props): ReactNode {
             onPress={() => navigation.navigate('Help')}
           />
         )}
-        <ActionButton small grow variant="outline" label={t('doses.seen')} onPress={onSeen} />
+        <ActionButton
+          small
+          grow
+          variant="outline"
+          label={t('doses.seen')}
+          onPress={onAcknowledge}
+        />
       </Inline>
     </Card>
   );
 }
 
-/** Every dose of a living pet that has more than one record, until this member has seen them all. */
+/** One notice for each duplicated dose of a living pet, until the member acknowledges it. */
 export function DoubleDoseNotices(): ReactNode {
   const pets = usePets();
-  const { records: doses } = useRecords('dose', { from: lastDays(DAYS_WATCHED, useToday()).from });
-  const doubles = useMemo(() => findDoubleDoses(doses), [doses]);
-  const [seenIds = [], keepSeen] = useKept<string[]>('seenDoubleDoses');
-  const isSeen = ({ id }: Dose): boolean => seenIds.includes(id);
+  const { records: medicines } = useRecords('medicine');
+  const { records: doses } = useRecords('dose', { from: lastDays(LOOKBACK_DAYS, useToday()).from });
+  const doubleDoses = useMemo(() => findDoubleDoses(doses, medicines), [doses, medicines]);
+  const [acknowledgedIds = [], setAcknowledgedIds] = useKept<string[]>('seenDoubleDoses');
+  const isAcknowledged = ({ id }: Dose): boolean => acknowledgedIds.includes(id);
 
-  return doubles.map((records) => {
+  // Rebuilding the list from `doubleDoses` drops the ids that have left the lookback window.
+  function acknowledgeRecords(records: Dose[]): void {
+    const acknowledged = doubleDoses
+      .flat()
+      .filter((dose) => isAcknowledged(dose) || records.includes(dose));
+    setAcknowledgedIds(acknowledged.map(({ id }) => id));
+  }
+
+  return doubleDoses.map((records) => {
     const pet = pets.find(({ id }) => id === records[0]!.petId);
-    if (pet?.status !== 'living' || records.every(isSeen)) return null;
-    const seen = doubles.flat().filter((dose) => isSeen(dose) || records.includes(dose));
+    if (pet?.status !== 'living' || records.every(isAcknowledged)) return null;
     return (
-      <Notice
+      <DoubleDoseNotice
         key={records[0]!.id}
         pet={pet}
         records={records}
-        onSeen={() => keepSeen(seen.map(({ id }) => id))}
+        onAcknowledge={() => acknowledgeRecords(records)}
       />
     );
   });

@@ -12,6 +12,7 @@ import { useConfirm } from '@/components/modal/Confirm';
 import { corner, glyphSize, leastHeight, space } from '@/constants/measures';
 import { palette, tones } from '@/constants/palette';
 import type { HeldPet } from '@/features/pets';
+import { useToast } from '@/hooks/useToast';
 import { useProfile } from '@/services/session/hooks';
 import { useSync } from '@/sync';
 
@@ -19,37 +20,46 @@ import { useDoseLine } from '../hooks/useDoseLine';
 import type { SavedDose } from '../hooks/useDosesOfDay';
 import { DoseSheet } from './DoseSheet';
 
-type Props = { pet: HeldPet; dose: SavedDose; /** The dose, for screen readers. */ named: string };
+type Props = { pet: HeldPet; dose: SavedDose; doseLabel: string };
 
-const LOOKS = {
-  given: { glyph: 'checkmark-circle', ink: tones.good.ink },
-  skipped: { glyph: 'remove-circle', ink: palette.quiet },
-  refused: { glyph: 'close-circle', ink: tones.monitor.ink },
+const OUTCOME_STYLES = {
+  given: { glyph: 'checkmark-circle', color: tones.good.ink },
+  skipped: { glyph: 'remove-circle', color: palette.quiet },
+  refused: { glyph: 'close-circle', color: tones.monitor.ink },
 } as const;
 
 /** One record of a dose. Its author can correct or undo it, and the owner can remove anyone's. */
-export function RecordLine({ pet, dose, named }: Props): ReactNode {
+export function RecordLine({ pet, dose, doseLabel }: Props): ReactNode {
   const { t } = useTranslation();
   const sync = useSync();
   const confirm = useConfirm();
+  const toast = useToast();
   const line = useDoseLine(pet)(dose, dose.day);
-  const [correcting, setCorrecting] = useState(false);
-  const isMine = dose.authorId === useProfile().id;
-  const isOpen = pet.status === 'living';
-  const { glyph, ink } = LOOKS[dose.outcome];
-  const action = t(isMine ? 'common.undo' : 'doses.remove');
+  const [isEditing, setIsEditing] = useState(false);
+  const isAuthor = dose.authorId === useProfile().id;
+  const isEditable = pet.status === 'living';
+  const { glyph, color } = OUTCOME_STYLES[dose.outcome];
+  const removeLabel = t(isAuthor ? 'common.undo' : 'doses.remove');
 
-  async function remove(): Promise<void> {
-    const question = { title: t('doses.removeTitle'), body: t('doses.removeBody', { line }) };
-    if (isMine || (await confirm({ ...question, confirmLabel: action, destructive: true }))) {
+  async function undoRecord(): Promise<void> {
+    await sync.remove('dose', dose);
+    toast(t('doses.removed'), {
+      label: t('doses.restore'),
+      onPress: () => sync.save('dose', dose),
+    });
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const prompt = { title: t('doses.removeTitle'), body: t('doses.removeBody', { line }) };
+    if (await confirm({ ...prompt, confirmLabel: removeLabel, destructive: true })) {
       await sync.remove('dose', dose);
     }
   }
 
-  const words = (
+  const summary = (
     <>
-      <Glyph name={glyph} color={ink} />
-      <Copy variant="label" color={ink}>
+      <Glyph name={glyph} color={color} />
+      <Copy variant="label" color={color}>
         {line}
       </Copy>
     </>
@@ -57,34 +67,34 @@ export function RecordLine({ pet, dose, named }: Props): ReactNode {
 
   return (
     <Inline wrap style={styles.line}>
-      {isMine && isOpen ? (
+      {isAuthor && isEditable ? (
         <Touch
-          aria-label={`${line}. ${t('doses.action', { action: t('common.edit'), dose: named })}`}
-          onPress={() => setCorrecting(true)}
-          style={styles.words}
+          aria-label={`${line}. ${t('doses.action', { action: t('common.edit'), dose: doseLabel })}`}
+          onPress={() => setIsEditing(true)}
+          style={styles.summary}
         >
-          {words}
-          <Glyph name="chevron-down" size={glyphSize.tag} color={ink} />
+          {summary}
+          <Glyph name="chevron-down" size={glyphSize.tag} color={color} />
         </Touch>
       ) : (
-        <View style={styles.words}>{words}</View>
+        <View style={styles.summary}>{summary}</View>
       )}
-      {isOpen && (isMine || pet.isOwn) && (
+      {isEditable && (isAuthor || pet.isOwn) && (
         <ActionButton
           variant="link"
-          label={action}
-          aria-label={t('doses.action', { action, dose: named })}
-          onPress={remove}
+          label={removeLabel}
+          aria-label={t('doses.action', { action: removeLabel, dose: doseLabel })}
+          onPress={isAuthor ? undoRecord : confirmRemoval}
         />
       )}
-      {correcting && <DoseSheet pet={pet} dose={dose} onClose={() => setCorrecting(false)} />}
+      {isEditing && <DoseSheet pet={pet} dose={dose} onClose={() => setIsEditing(false)} />}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'flex-end', rowGap: 0 },
-  words: {
+  summary: {
     flexGrow: 1,
     flexBasis: '65%',
     minHeight: leastHeight.touch,

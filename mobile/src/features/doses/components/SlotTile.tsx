@@ -20,37 +20,38 @@ import { DoseTile } from './DoseTile';
 type Props = {
   pet: HeldPet;
   slot: Slot;
-  /** Its time, as the list words it. */
-  when: string;
-  /** A past dose is filled in afterwards, and so is taken to have been on time. */
-  standing: 'past' | 'due' | 'later';
+  /** The formatted due time of `slot`. */
+  timeLabel: string;
+  /** A dose on a `past` day is recorded at its due time, any other at the current time. */
+  timing: 'past' | 'due' | 'later';
 };
 
-export function SlotTile({ pet, slot, when, standing }: Props): ReactNode {
+export function SlotTile({ pet, slot, timeLabel, timing }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId } = useDevice();
   const sync = useSync();
-  const named = t('doses.named', { name: slot.name, when });
-  const givenLook = standing === 'due' ? 'primary' : 'soft';
+  const doseLabel = t('doses.named', { name: slot.name, when: timeLabel });
+  const givenVariant = timing === 'due' ? 'primary' : 'outline';
 
-  function record(outcome: DoseOutcome): Promise<void> {
-    const at = standing === 'past' ? new Date(instantAtHome(pet.timeZone, slot)) : new Date();
+  function recordDose(outcome: DoseOutcome): Promise<void> {
+    const at = timing === 'past' ? new Date(instantAtHome(pet.timeZone, slot)) : new Date();
     const entry = { petId: pet.id, id: newId(), dueTime: slot.time, at: at.toISOString() };
     return sync.save('dose', { ...slot, ...entry, outcome });
   }
 
   const buttons = DOSE_OUTCOMES.map((outcome) => {
-    const action = t(`doses.outcomes.${outcome}`);
     const isGiven = outcome === 'given';
+    // A button labelled "Given" could be misread as a recorded outcome.
+    const action = t(isGiven ? 'doses.markGiven' : `doses.outcomes.${outcome}`);
     return (
       <ActionButton
         key={outcome}
         small
         grow={isGiven}
-        variant={isGiven ? givenLook : 'link'}
+        variant={isGiven ? givenVariant : 'link'}
         label={action}
-        aria-label={t('doses.action', { action, dose: named })}
-        onPress={() => record(outcome)}
+        aria-label={t('doses.action', { action, dose: doseLabel })}
+        onPress={() => recordDose(outcome)}
       />
     );
   });
@@ -59,7 +60,7 @@ export function SlotTile({ pet, slot, when, standing }: Props): ReactNode {
     <DoseTile
       pet={pet}
       of={slot}
-      named={named}
+      named={doseLabel}
       tag={
         slot.records.length > 1 && (
           <Tag tone="difficult" glyph="alert-circle" label={t('doses.recordedTwice')} />

@@ -1,10 +1,12 @@
 import { compareEntries, doseSlots } from '@sunpatch/rules/care/doses';
 import type { DoseSlot } from '@sunpatch/rules/care/doses';
+import { HOUR_MS, instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { compareNames, currentMedicines, scheduleOn } from '@sunpatch/rules/care/medicines';
 import { lastDays, shiftDay } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
 
 import type { HeldPet } from '@/features/pets';
+import { useMinute } from '@/hooks/useClock';
 import { useRecords } from '@/sync';
 import type { Saved } from '@/sync';
 
@@ -17,43 +19,48 @@ export type AsNeeded = Pick<Slot, 'medicineId' | 'name' | 'amount' | 'day' | 're
   isInUse: boolean;
 };
 
-type DosesOfDay = { slots: Slot[]; eveSlots: Slot[]; asNeeded: AsNeeded[]; ready: boolean };
+type DosesOfDay = { slots: Slot[]; asNeeded: AsNeeded[]; ready: boolean };
 
-const DAYS_LOOKED_BACK = 7;
+const LOOKBACK_DAYS = 7;
 
-/** A day's doses, and those of the day before. */
+/** How long a slot of the previous day stays listed, so that midnight does not hide a late dose. */
+const CARRY_OVER_MS = 4 * HOUR_MS;
+
+/** Returns the scheduled slots and the as-needed medicines of `pet` on `day`. */
 export function useDosesOfDay(pet: HeldPet, day: Day): DosesOfDay {
   const petId = pet.id;
+  const now = useMinute();
   const { records: medicines } = useRecords('medicine', { petId });
   const { records: doses, ready } = useRecords('dose', {
     petId,
-    ...lastDays(DAYS_LOOKED_BACK, day),
+    ...lastDays(LOOKBACK_DAYS, day),
   });
   const slots = doseSlots({ pet, medicines, doses }, { from: shiftDay(day, -1), to: day });
 
-  const unscheduled = doses.filter(({ dueTime }) => dueTime === null).sort(compareEntries);
-  const inUse = currentMedicines(medicines, day)
+  const asNeededDoses = doses.filter(({ dueTime }) => dueTime === null).sort(compareEntries);
+  const activeMedicines = currentMedicines(medicines, day)
     .filter((medicine) => scheduleOn(medicine, day).repeat === 'as_needed')
     .map(({ id, name, amount }) => ({ medicineId: id, name, amount }));
-  const listed = [...unscheduled.filter((dose) => dose.day === day), ...inUse];
-  const asNeeded = [...new Map(listed.map((each) => [each.medicineId, each])).values()]
+  const listItems = [...asNeededDoses.filter((dose) => dose.day === day), ...activeMedicines];
+  const asNeeded = [...new Map(listItems.map((item) => [item.medicineId, item])).values()]
     .map(({ medicineId, name, amount }): AsNeeded => {
-      const own = unscheduled.filter((dose) => dose.medicineId === medicineId);
+      const medicineDoses = asNeededDoses.filter((dose) => dose.medicineId === medicineId);
       return {
         medicineId,
         name,
         amount,
         day,
-        records: own.filter((dose) => dose.day === day),
-        previous: own.filter((dose) => dose.day < day && dose.outcome === 'given').at(-1),
-        isInUse: inUse.some((each) => each.medicineId === medicineId),
+        records: medicineDoses.filter((dose) => dose.day === day),
+        previous: medicineDoses.filter((dose) => dose.day < day && dose.outcome === 'given').at(-1),
+        isInUse: activeMedicines.some((item) => item.medicineId === medicineId),
       };
     })
     .sort(compareNames);
 
   return {
-    slots: slots.filter((slot) => slot.day === day),
-    eveSlots: slots.filter((slot) => slot.day < day),
+    slots: slots.filter(
+      (slot) => slot.day === day || now - instantAtHome(pet.timeZone, slot) <= CARRY_OVER_MS,
+    ),
     asNeeded,
     ready,
   };

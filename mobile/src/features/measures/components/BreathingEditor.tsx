@@ -1,3 +1,4 @@
+import { homeMoment } from '@sunpatch/rules/care/homeClock';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +17,17 @@ export function BreathingEditor({ pet, entry }: EditorProps<'breathing'>): React
   const { control, setValue } = editor.form;
   const rate = useWatch({ control, name: 'rate' });
 
+  // `day` and `time` may be stale: they date from when the form or its restored draft was opened.
+  function applyCountedRate(countedRate: number): void {
+    const { day, time } = homeMoment(pet.timeZone, Date.now());
+    setValue('day', day);
+    setValue('time', time);
+    setValue('rate', countedRate, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <EntryPage {...editor} pet={pet} title={t('measures.breathing.of', { name: pet.name })}>
-      {!entry && (
-        <BreathCounter
-          petName={pet.name}
-          onRate={(counted) =>
-            setValue('rate', counted, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
+      {!entry && <BreathCounter petName={pet.name} onRate={applyCountedRate} />}
       <NumberField
         control={control}
         name="rate"

@@ -12,9 +12,14 @@ import { EntryPage } from './EntryPage';
 
 export function SymptomEditor({ pet, entry }: EditorProps<'symptom'>): ReactNode {
   const { t } = useTranslation();
-  const reading = { symptom: entry?.symptom ?? null, note: entry?.note ?? '' };
-  const editor = useMeasureForm('symptom', { pet, entry }, reading);
-  const { control } = editor.form;
+  const initialValues = { symptom: entry?.symptom ?? null, note: entry?.note ?? '' };
+  const editor = useMeasureForm('symptom', { pet, entry }, initialValues);
+  const { control, getValues, setValue } = editor.form;
+
+  // Lets a note be saved without selecting a symptom chip.
+  function selectDefaultSymptom(): void {
+    if (!getValues('symptom')) setValue('symptom', 'other', { shouldValidate: true });
+  }
 
   return (
     <EntryPage {...editor} pet={pet} title={t('measures.symptom.one')}>
@@ -31,6 +36,7 @@ export function SymptomEditor({ pet, entry }: EditorProps<'symptom'>): ReactNode
         placeholder={t('measures.symptom.noteExample')}
         most={MOST_CHARACTERS.assessmentNote}
         lines={3}
+        onChange={selectDefaultSymptom}
       />
     </EntryPage>
   );

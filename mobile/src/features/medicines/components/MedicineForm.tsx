@@ -16,6 +16,7 @@ import { Page } from '@/components/layout/Page';
 import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import { HomeTimeNote } from '@/features/doses';
 import type { HeldPet } from '@/features/pets';
+import { DeliveryNotice } from '@/features/reminders';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useHomeClock } from '@/hooks/useHomeClock';
 import { useDraft } from '@/services/storage/useDraft';
@@ -50,16 +51,16 @@ export function MedicineForm({ pet, medicine }: Props): ReactNode {
     schedule: medicine?.schedule ?? blankSchedule(today),
   });
   const draft = useDraft(form, `medicine/${pet.id}/${medicine?.id ?? 'new'}`);
-  const [undecided, setUndecided] = useState<MedicineValues>();
+  const [unconfirmedValues, setUnconfirmedValues] = useState<MedicineValues>();
   const { control } = form;
 
-  function close(): void {
+  function closeForm(): void {
     draft.forget();
     navigation.goBack();
   }
 
-  const saveFrom = (from: Day, values: MedicineValues): Promise<void> =>
-    writes.save(values, from).then(close);
+  const saveMedicine = (effectiveFrom: Day, values: MedicineValues): Promise<void> =>
+    writes.save(values, effectiveFrom).then(closeForm);
 
   return (
     <Page
@@ -68,7 +69,7 @@ export function MedicineForm({ pet, medicine }: Props): ReactNode {
         <SubmitButton
           form={form}
           onSave={(values) =>
-            writes.needsAsking(values) ? setUndecided(values) : saveFrom(today, values)
+            writes.needsAsking(values) ? setUnconfirmedValues(values) : saveMedicine(today, values)
           }
         />
       }
@@ -90,28 +91,29 @@ export function MedicineForm({ pet, medicine }: Props): ReactNode {
         autoCorrect={false}
       />
       <ScheduleFields control={control} today={today} />
+      <DeliveryNotice willAsk />
       {medicine && (
         <>
           <Copy variant="small">{t('medicines.historyStays')}</Copy>
-          <EndMedicine medicine={medicine} today={today} onEnded={close} />
+          <EndMedicine medicine={medicine} today={today} onEnded={closeForm} />
         </>
       )}
-      {undecided && (
+      {unconfirmedValues && (
         <ChoiceSheet
           title={t('medicines.whenTitle')}
-          onClose={() => setUndecided(undefined)}
+          onClose={() => setUnconfirmedValues(undefined)}
           choices={[
             {
               glyph: 'sunny-outline',
               title: t('medicines.fromTomorrow'),
               detail: t('medicines.fromTomorrowDetail'),
-              onPress: () => saveFrom(shiftDay(today, 1), undecided),
+              onPress: () => saveMedicine(shiftDay(today, 1), unconfirmedValues),
             },
             {
               glyph: 'time-outline',
               title: t('medicines.fromToday'),
               detail: t('medicines.fromTodayDetail'),
-              onPress: () => saveFrom(today, undecided),
+              onPress: () => saveMedicine(today, unconfirmedValues),
             },
           ]}
         />

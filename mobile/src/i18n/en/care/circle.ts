@@ -8,6 +8,7 @@ export const circle = {
     'Your carers’ phones learn of this when they next sync, and may give dose reminders for up to two days until then. You may want to tell them yourself first.',
 
   lastSynced: 'Last synced: {{when}}',
+  lastSyncedToday: 'Last synced at {{when}}',
   neverSynced: 'Not synced yet',
   personSynced: '{{name}} · {{synced}}',
   cutOff_one:
@@ -59,7 +60,7 @@ export const circle = {
     '{{name}} and the photos are removed from this phone. What you added stays with {{name}}. You would need a new code to come back.',
   leaveUnsent: 'Anything that hasn’t been sent yet will be lost.',
   leaveConfirm: 'Leave',
-  left: 'You have left {{name}}’s circle.',
+  unshared: 'You’re no longer in {{name}}’s circle.',
 
   handOver: 'Hand {{name}} to a carer',
   handOverTitle: 'Hand over',

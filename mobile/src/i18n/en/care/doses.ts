@@ -3,6 +3,7 @@ export const doses = {
   history: 'Dose history',
   historyLink: 'History',
   outcomes: { given: 'Given', skipped: 'Skipped', refused: 'Refused' },
+  markGiven: 'Mark given',
   named: '{{name}}, {{when}}',
   action: '{{action}}: {{dose}}',
   due: 'Due',
@@ -13,6 +14,9 @@ export const doses = {
   lastGiven: 'Last dose: {{line}}',
   line: '{{outcome}} · {{when}}',
   lineBy: '{{outcome}} by {{author}} · {{when}}',
+  dueCount_one: '{{name}} has a dose due.',
+  dueCount_other: '{{name}} has {{count}} doses due.',
+  showPet: 'Show {{name}}',
   noneToday: 'Nothing is due today.',
   noneThatDay: 'Nothing was due or recorded on this day.',
   homeTime: 'Times are those of {{name}}’s home: {{zone}}.',
@@ -24,6 +28,8 @@ export const doses = {
   whatHappened: 'What happened',
   time: 'Time',
   remove: 'Remove',
+  removed: 'That record is removed.',
+  restore: 'Put it back',
   removeTitle: 'Remove this record?',
   removeBody: '“{{line}}” will be removed for everyone in the circle.',
 
@@ -31,5 +37,6 @@ export const doses = {
   givenTwiceBody: 'Every record is kept. If it was given more than once, please call your vet.',
   disagree: '{{name}}’s {{medicine}} was recorded more than once',
   disagreeBody: 'Every record is kept. It may help to check with each other.',
+  showNotice: 'Show me',
   seen: 'I’ve seen this',
 };

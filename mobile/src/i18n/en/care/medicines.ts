@@ -26,7 +26,7 @@ export const medicines = {
   name: 'Medicine or routine',
   nameExample: 'Its name, or “Fluids”',
   amount: 'Amount (optional)',
-  amountHint: 'Copy it as your vet prescribed it. Sunpatch never suggests one.',
+  amountHint: 'Copy it just as your vet prescribed it.',
   repeat: 'How often',
   weekdays: 'On these days',
   daysApart: 'Days apart',
