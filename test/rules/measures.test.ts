@@ -1,0 +1,70 @@
+import { breathingSeries, ticksAround, weightSeries } from '@sunpatch/rules/care/measures';
+import { readTypedNumber } from '@sunpatch/rules/input/typedNumber';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+const MARCH = { from: '2027-03-01', to: '2027-03-31' };
+const buildEntry = (at, content) => ({ id: at, day: at.slice(0, 10), at, ...content });
+
+describe('readTypedNumber', () => {
+  test.each(['4.2', '4,2', ' 4,20 ', '04.2', '４．２', '４，２'])('parses %j as 4.2', (input) => {
+    expect(readTypedNumber(input)).toBe(4.2);
+  });
+
+  test.each(['', '.', '4 2', '4,2,1', '1,200.5', '-4', '4e2', '0x10', '9 lb', 'Infinity'])(
+    'returns NaN for %j',
+    (input) => expect(readTypedNumber(input)).toBeNaN(),
+  );
+});
+
+test('weightSeries converts every point to the unit of the newest entry in the range', () => {
+  const weights = [
+    buildEntry('2027-03-09T08:00Z', { value: 9.1, unit: 'lb' }),
+    buildEntry('2027-03-02T08:00Z', { value: 4.2, unit: 'kg' }),
+    buildEntry('2027-04-01T08:00Z', { value: 4, unit: 'kg' }),
+  ];
+  expect(weightSeries(weights, MARCH)).toEqual({
+    unit: 'lb',
+    points: [
+      { day: '2027-03-02', value: 9.26 },
+      { day: '2027-03-09', value: 9.1 },
+    ],
+  });
+});
+
+test('breathingSeries lists every count of one day in chronological order', () => {
+  const counts = [
+    buildEntry('2027-03-02T22:00Z', { rate: 22 }),
+    buildEntry('2027-03-02T03:00Z', { rate: 44 }),
+  ];
+  expect(breathingSeries(counts, MARCH).map(({ value }) => value)).toEqual([44, 22]);
+});
+
+describe('ticksAround, for values from 0.001 to 3000', () => {
+  const valueArbitrary = fc
+    .oneof(fc.integer({ min: 1, max: 100 }), fc.integer({ min: 1, max: 3_000_000 }))
+    .map((grams) => grams / 1_000);
+  const assertForAllValues = (assertion) =>
+    fc.assert(fc.property(fc.array(valueArbitrary, { minLength: 1 }), assertion), { seed: 8 });
+
+  test('encloses every value', () => {
+    assertForAllValues((values) => {
+      const ticks = ticksAround(values);
+      expect(ticks[0]).toBeLessThan(Math.min(...values));
+      expect(ticks.at(-1)).toBeGreaterThan(Math.max(...values));
+    });
+  });
+
+  test('is strictly increasing', () => {
+    assertForAllValues((values) => {
+      const ticks = ticksAround(values);
+      expect(ticks).toEqual([...new Set(ticks)].toSorted((a, b) => a - b));
+    });
+  });
+
+  test('returns at most 6 ticks', () => {
+    assertForAllValues((values) => {
+      expect(ticksAround(values).length).toBeLessThanOrEqual(6);
+    });
+  });
+});
