@@ -1,23 +1,17 @@
 import { object } from 'yup';
 
-import { choice, day, flag, optionalText, text, uuid } from '../input/fields';
+import { day, flag, optionalText, text, uuid } from '../input/fields';
 import { MOST_CHARACTERS } from '../limits';
 import { petKey } from '../pets/kinds';
 import { defineKind } from '../sync/defineKind';
-
-export const MEMORY_KINDS = ['photo', 'text'] as const;
+import { memorySchema } from './memory';
 
 export const lifeKinds = {
   memory: defineKind({
     stream: 'pet',
     path: '/pets/:petId/memories/:id',
     key: petKey.shape({ id: uuid() }),
-    content: object({
-      kind: choice(MEMORY_KINDS),
-      photoKey: uuid().notRequired(),
-      caption: optionalText(MOST_CHARACTERS.memory),
-      takenOn: day().notRequired(),
-    }),
+    content: memorySchema,
     keptText: 'caption',
     onDemand: true,
   }),

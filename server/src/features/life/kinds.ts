@@ -1,11 +1,19 @@
+import { latestDayOnEarth } from '@sunpatch/rules/days';
 import type { lifeKinds } from '@sunpatch/rules/life/kinds';
+import { assertMemoryDay } from '@sunpatch/rules/life/memory';
 
 import { claimPhotoOf } from '../photos/claim';
 import type { StoredKinds } from '../sync/storedKind';
 import { memories, milestones, tributes } from './tables';
 
 export const storedLifeKinds: StoredKinds<keyof typeof lifeKinds> = {
-  memory: { table: memories, check: (attempt) => claimPhotoOf('memory', attempt) },
+  memory: {
+    table: memories,
+    async check(attempt) {
+      assertMemoryDay(attempt.content?.takenOn, latestDayOnEarth());
+      await claimPhotoOf('memory', attempt);
+    },
+  },
   milestone: { table: milestones },
   tribute: { table: tributes, check: (attempt) => claimPhotoOf('tribute', attempt) },
 };

@@ -1,4 +1,4 @@
-import { MEMORY_KINDS } from '@sunpatch/rules/life/kinds';
+import { MEMORY_KINDS } from '@sunpatch/rules/life/memory';
 import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { markColumns, streamColumn } from '../sync/columns';
