@@ -5,7 +5,7 @@ import type { ResizeOptions } from 'sharp';
 
 import type { PhotoFiles } from './files';
 
-const LONGEST_THUMB_SIDE = 512;
+const MAX_THUMBNAIL_SIDE_PX = 640;
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 
 // Each upload is read once, so the cache would only hold memory.
@@ -55,5 +55,5 @@ export async function developPhoto(upload: Buffer): Promise<PhotoFiles> {
     .jpeg({ quality: 88 })
     .toBuffer()
     .catch(refuseAsBroken);
-  return { full, thumb: await sharp(full).resize(within(LONGEST_THUMB_SIDE)).jpeg().toBuffer() };
+  return { full, thumb: await sharp(full).resize(within(MAX_THUMBNAIL_SIDE_PX)).jpeg().toBuffer() };
 }

@@ -22,7 +22,7 @@ const PHOTO_HEADERS = {
 export const photosFeature: Feature = {
   routes(app, parts) {
     app.post('/media', async (c) => {
-      const photo = await receivePhoto(c.req.raw);
+      const photo = await receivePhoto(c);
       await keepPhoto(parts, c.get('member').id, photo);
       return c.json({ key: photo.key }, 201);
     });
