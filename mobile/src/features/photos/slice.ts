@@ -5,19 +5,26 @@ import { rootReducer } from '@/services/store';
 import type { MemberState } from '@/services/store';
 
 type PhotosState = {
-  /** The address of each photo that this device holds its own copy of, by key. */
-  copies: Record<string, string>;
-  /** False until the shelf has been read at launch. */
-  listed: boolean;
+  /** The file URI of each photo's local copy, by photo key. */
+  localUris: Record<string, string>;
+  /** False until the local copies have been listed at launch. */
+  isLoaded: boolean;
+  /** True while picked photos are being resized and re-encoded. */
+  isProcessing: boolean;
 };
+
+const initialState: PhotosState = { localUris: {}, isLoaded: false, isProcessing: false };
 
 const photosSlice = createSlice({
   name: 'photos',
-  initialState: { copies: {}, listed: false } as PhotosState,
+  initialState,
   reducers: {
-    shelved(state, { payload }: PayloadAction<Record<string, string>>) {
-      Object.assign(state.copies, payload);
-      state.listed = true;
+    addLocalUris(state, { payload }: PayloadAction<Record<string, string>>) {
+      Object.assign(state.localUris, payload);
+      state.isLoaded = true;
+    },
+    setProcessing(state, { payload }: PayloadAction<boolean>) {
+      state.isProcessing = payload;
     },
   },
 }).injectInto(rootReducer);

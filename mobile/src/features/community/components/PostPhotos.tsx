@@ -35,11 +35,7 @@ export function PostPhotos({ photoKeys }: { photoKeys: readonly string[] }): Rea
         );
       })}
       {viewed !== null && (
-        <PhotoViewer
-          photos={photoKeys.map((key) => ({ key }))}
-          startAt={viewed}
-          onClose={() => view(null)}
-        />
+        <PhotoViewer photoKeys={photoKeys} initialIndex={viewed} onClose={() => view(null)} />
       )}
     </Inline>
   );

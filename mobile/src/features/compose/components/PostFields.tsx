@@ -55,7 +55,7 @@ export function PostFields({ control, pets }: Props): ReactNode {
         control={control}
         name="photoKeys"
         label={t('compose.photos')}
-        most={MOST_POST_PHOTOS}
+        maxCount={MOST_POST_PHOTOS}
       />
       {pets.length > 0 && (
         <ChipField

@@ -54,7 +54,7 @@ export function PostForm({
   const draft = useDraft(form, draftName);
 
   async function save(content: PostContent): Promise<void> {
-    await upload.send(content.photoKeys ?? []);
+    await upload.uploadPhotos(content.photoKeys ?? []);
     const post = await send({ ...content, petId: linkable(content.petId) });
     draft.forget();
     onSent(post);

@@ -41,8 +41,8 @@ export function Photo({
   const { apiUrl } = useDevice();
   const { token } = useMemberTools();
   const store = useMemberStore();
-  const listed = useMemberSelector((state) => selectPhotos(state).listed);
-  const copy = useMemberSelector((state) => selectPhotos(state).copies[photoKey]);
+  const isLoaded = useMemberSelector((state) => selectPhotos(state).isLoaded);
+  const copy = useMemberSelector((state) => selectPhotos(state).localUris[photoKey]);
   const source = useMemo(
     () =>
       copy
@@ -62,7 +62,7 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       {failed && fallback}
-      {listed && !failed && (
+      {isLoaded && !failed && (
         <Image
           source={source}
           recyclingKey={photoKey}

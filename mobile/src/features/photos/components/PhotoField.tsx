@@ -19,58 +19,65 @@ import type { PickedPhoto } from '../hooks/usePhotoPicker';
 import { Photo } from './Photo';
 import { PickerNotice } from './PickerNotice';
 
-type Props = FieldWords & { most: number; onPicked?: (photos: PickedPhoto[]) => void };
+type Props = FieldWords & { maxCount: number; onPicked?: (photos: PickedPhoto[]) => void };
 
-const TILE = 82;
+const TILE_SIZE = 82;
 
-/** A list of photo keys. A draft of the form keeps the photos too. */
+/** A form field whose value is an array of at most `maxCount` photo keys. */
 export function PhotoField<Values extends FieldValues>({
   control,
   name,
-  most,
+  maxCount,
   onPicked,
-  ...words
+  ...frameProps
 }: Bound<Values> & Props): ReactNode {
   const { t } = useTranslation();
   const picker = usePhotoPicker();
   const { field, fieldState } = useController({ control, name });
   const keys: string[] = field.value ?? [];
 
-  async function add(): Promise<void> {
-    const picked = await picker.pick(most - keys.length);
-    if (picked.length === 0) return;
-    onPicked?.(picked);
-    field.onChange([...keys, ...picked.map(({ key }) => key)]);
+  async function addPhotos(): Promise<void> {
+    const photos = await picker.pickPhotos(maxCount - keys.length);
+    if (photos.length === 0) return;
+    onPicked?.(photos);
+    field.onChange([...keys, ...photos.map(({ key }) => key)]);
   }
 
   return (
     <FieldFrame
-      {...words}
+      {...frameProps}
       error={fieldState.error?.message}
-      aside={most > 1 && <Copy variant="small">{t('photos.nth', { nth: keys.length, most })}</Copy>}
+      aside={
+        maxCount > 1 && (
+          <Copy variant="small">
+            {t('photos.counter', { number: keys.length, total: maxCount })}
+          </Copy>
+        )
+      }
     >
       <Inline wrap>
         {keys.map((key, index) => (
           <View key={key}>
             <Photo
               photoKey={key}
-              label={t('photos.numbered', { nth: index + 1 })}
+              label={t('photos.numbered', { number: index + 1 })}
               style={styles.tile}
             />
             <Touch
-              aria-label={t('photos.removeNumbered', { nth: index + 1 })}
-              onPress={() => field.onChange(keys.filter((each) => each !== key))}
-              style={styles.remove}
+              aria-label={t('photos.removeNumbered', { number: index + 1 })}
+              disabled={picker.isProcessing}
+              onPress={() => field.onChange(keys.filter((otherKey) => otherKey !== key))}
+              style={styles.removeButton}
             >
               <Disc glyph="close" size={28} tone="outline" />
             </Touch>
           </View>
         ))}
-        {keys.length < most && (
+        {keys.length < maxCount && (
           <Touch
-            aria-label={t('photos.add', { count: most })}
-            onPress={add}
-            style={[styles.tile, styles.add]}
+            aria-label={t('photos.add', { count: maxCount })}
+            onPress={addPhotos}
+            style={[styles.tile, styles.addButton]}
           >
             {(busy) => (
               <>
@@ -93,8 +100,8 @@ export function PhotoField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: TILE, minHeight: TILE, borderRadius: corner.input },
-  add: {
+  tile: { minWidth: TILE_SIZE, minHeight: TILE_SIZE, borderRadius: corner.input },
+  addButton: {
     alignItems: 'center',
     gap: space.hair,
     padding: space.small,
@@ -103,7 +110,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: palette.periwinkle,
   },
-  remove: {
+  removeButton: {
     position: 'absolute',
     top: -space.tight,
     right: -space.tight,

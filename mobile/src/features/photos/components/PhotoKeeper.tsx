@@ -30,8 +30,8 @@ function Mender({ entry, resent }: { entry: LackingEntry; resent: Set<string> })
   const { photoShelf } = useDevice();
   const field = PHOTO_FIELDS[entry.kind];
   const lacking = entry.content?.[field] as string;
-  const listed = useMemberSelector((state) => selectPhotos(state).listed);
-  const hasCopy = useMemberSelector((state) => lacking in selectPhotos(state).copies);
+  const isLoaded = useMemberSelector((state) => selectPhotos(state).isLoaded);
+  const hasCopy = useMemberSelector((state) => lacking in selectPhotos(state).localUris);
   const standing = useMemberSelector((state) => selectConfirmed(state, entry.kind, entry.key));
   const inItsPlace = standing?.rev ? standing[field] : null;
 
@@ -47,7 +47,7 @@ function Mender({ entry, resent }: { entry: LackingEntry; resent: Set<string> })
         await sync.save(entry.kind, record as RecordOf<PicturedKind>);
       }
     }
-    if (listed && online) mend().catch(refusalOf);
+    if (isLoaded && online) mend().catch(refusalOf);
   }, [
     client,
     entry,
@@ -55,7 +55,7 @@ function Mender({ entry, resent }: { entry: LackingEntry; resent: Set<string> })
     hasCopy,
     inItsPlace,
     lacking,
-    listed,
+    isLoaded,
     online,
     photoShelf,
     resent,

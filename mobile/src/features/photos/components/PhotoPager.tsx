@@ -9,16 +9,17 @@ import { space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 
 import { Photo } from './Photo';
+import { PinchZoom } from './PinchZoom';
 
 type Props = {
-  photos: readonly { key: string }[];
-  index: number;
-  onTurn: (index: number) => void;
+  photoKeys: readonly string[];
+  currentIndex: number;
+  onIndexChange: (index: number) => void;
 };
 
-function Leaf({ photoKey, label }: { photoKey: string; label: string }): ReactNode {
+function ProgressivePhoto({ photoKey, label }: { photoKey: string; label: string }): ReactNode {
   const { t } = useTranslation();
-  // The thumbnail is usually cached, so it shows at once, and stays if there is no connection.
+  // The thumbnail is usually cached, so it renders first and remains if the full size fails to load.
   return (
     <>
       <Photo photoKey={photoKey} fit="contain" fallback={null} style={styles.photo} />
@@ -28,7 +29,7 @@ function Leaf({ photoKey, label }: { photoKey: string; label: string }): ReactNo
         fit="contain"
         label={label}
         fallback={
-          <Copy variant="quiet" color={palette.page} centered style={styles.missing}>
+          <Copy variant="quiet" color={palette.page} centered style={styles.loadError}>
             {t('photos.cannotFetch')}
           </Copy>
         }
@@ -38,44 +39,54 @@ function Leaf({ photoKey, label }: { photoKey: string; label: string }): ReactNo
   );
 }
 
-/** Photos side by side, one filling the room at a time. A swipe turns them, and so does `index`. */
-export function PhotoPager({ photos, index, onTurn }: Props): ReactNode {
+/** A horizontal pager with one photo per page. `currentIndex` controls it; a swipe reports a change. */
+export function PhotoPager({ photoKeys, currentIndex, onIndexChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlatList>(null);
-  const scrolledTo = useRef(index);
-  const [firstIndex] = useState(index);
-  const [room, setRoom] = useState<LayoutRectangle>();
+  const listRef = useRef<FlatList>(null);
+  const scrolledIndex = useRef(currentIndex);
+  const [initialIndex] = useState(currentIndex);
+  const [pageSize, setPageSize] = useState<LayoutRectangle>();
 
   useEffect(() => {
-    if (scrolledTo.current !== index) list.current?.scrollToIndex({ index, animated: false });
-    scrolledTo.current = index;
-  }, [index]);
+    if (scrolledIndex.current === currentIndex) return;
+    scrolledIndex.current = currentIndex;
+    listRef.current?.scrollToIndex({ index: currentIndex, animated: false });
+  }, [currentIndex]);
 
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      {room && (
+    <View style={styles.container} onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}>
+      {pageSize && (
         <FlatList
-          ref={list}
+          ref={listRef}
           horizontal
           pagingEnabled
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
-          data={photos}
-          extraData={index}
-          keyExtractor={({ key }, at) => `${key} ${at}`}
-          initialScrollIndex={firstIndex}
+          data={photoKeys}
+          extraData={currentIndex}
+          keyExtractor={(photoKey, index) => `${photoKey} ${index}`}
+          initialScrollIndex={initialIndex}
           initialNumToRender={1}
           windowSize={3}
-          getItemLayout={(_, at) => ({ index: at, length: room.width, offset: room.width * at })}
+          getItemLayout={(_, index) => ({
+            index,
+            length: pageSize.width,
+            offset: pageSize.width * index,
+          })}
           onScroll={({ nativeEvent }) => {
-            const nearest = Math.round(nativeEvent.contentOffset.x / room.width);
-            if (nearest === scrolledTo.current || !photos[nearest]) return;
-            scrolledTo.current = nearest;
-            onTurn(nearest);
+            const nearestIndex = Math.round(nativeEvent.contentOffset.x / pageSize.width);
+            if (nearestIndex === scrolledIndex.current || !photoKeys[nearestIndex]) return;
+            scrolledIndex.current = nearestIndex;
+            onIndexChange(nearestIndex);
           }}
-          renderItem={({ item, index: at }) => (
-            <View aria-hidden={at !== index} style={{ width: room.width, height: room.height }}>
-              <Leaf photoKey={item.key} label={t('photos.numbered', { nth: at + 1 })} />
+          renderItem={({ item, index }) => (
+            <View aria-hidden={index !== currentIndex}>
+              <PinchZoom width={pageSize.width} height={pageSize.height}>
+                <ProgressivePhoto
+                  photoKey={item}
+                  label={t('photos.numbered', { number: index + 1 })}
+                />
+              </PinchZoom>
             </View>
           )}
         />
@@ -85,7 +96,7 @@ export function PhotoPager({ photos, index, onTurn }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden' },
   photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
-  missing: { marginTop: 'auto', padding: space.medium, backgroundColor: palette.text },
+  loadError: { marginTop: 'auto', padding: space.medium, backgroundColor: palette.text },
 });

@@ -15,28 +15,36 @@ import { palette } from '@/constants/palette';
 
 import { PhotoPager } from './PhotoPager';
 
-export type ViewedPhoto = { key: string; caption?: string | null; detail?: string };
-
 type Props = {
-  photos: readonly ViewedPhoto[];
-  startAt?: number;
-  /** Buttons for the photo that is showing. */
-  actions?: (index: number) => HeaderAction[];
+  photoKeys: readonly string[];
+  initialIndex?: number;
+  /** Returns the text shown below the photo at `index`. */
+  getDescription?: (index: number) => { caption: string | null; detail: string };
+  /** Returns the toolbar buttons for the photo at `index`. */
+  getActions?: (index: number) => HeaderAction[];
   onClose: () => void;
 };
 
-function Darkroom({ photos, startAt = 0, actions, onClose }: Props): ReactNode {
+function ViewerContent({
+  photoKeys,
+  initialIndex = 0,
+  getDescription,
+  getActions,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
-  const [turnedTo, turnTo] = useState(startAt);
-  const index = Math.min(turnedTo, photos.length - 1);
-  const { caption, detail } = photos[index] ?? {};
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const photoCount = photoKeys.length;
+  // A sync can shorten `photoKeys` while the viewer is open.
+  const index = Math.min(selectedIndex, photoCount - 1);
+  const description = getDescription?.(index);
 
   return (
     <View style={{ height, paddingTop: top, paddingBottom: bottom }}>
       <StatusBar style="light" />
-      <Inline spread style={styles.bar}>
+      <Inline spread style={styles.toolbar}>
         <GlyphButton
           glyph="close"
           label={t('common.close')}
@@ -44,40 +52,45 @@ function Darkroom({ photos, startAt = 0, actions, onClose }: Props): ReactNode {
           onPress={onClose}
         />
         <Inline>
-          {actions?.(index).map((action) => (
+          {getActions?.(index).map((action) => (
             <GlyphButton key={action.label} {...action} color={palette.page} />
           ))}
         </Inline>
       </Inline>
-      <PhotoPager photos={photos} index={index} onTurn={turnTo} />
-      {caption || detail ? (
-        <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsBody}>
-          {caption ? (
+      <PhotoPager photoKeys={photoKeys} currentIndex={index} onIndexChange={setSelectedIndex} />
+      {description && (
+        <ScrollView
+          key={index}
+          tabIndex={0}
+          style={styles.description}
+          contentContainerStyle={styles.descriptionContent}
+        >
+          {description.caption !== null && (
             <Copy variant="reading" color={palette.page}>
-              {caption}
+              {description.caption}
             </Copy>
-          ) : null}
+          )}
           <Copy variant="small" color={palette.controlBorder}>
-            {detail}
+            {description.detail}
           </Copy>
         </ScrollView>
-      ) : null}
-      {photos.length > 1 && (
-        <Inline spread style={styles.bar}>
+      )}
+      {photoCount > 1 && (
+        <Inline spread style={styles.toolbar}>
           <GlyphButton
             glyph="chevron-back"
             label={t('photos.previous')}
             color={palette.page}
-            onPress={() => turnTo((index + photos.length - 1) % photos.length)}
+            onPress={() => setSelectedIndex((index + photoCount - 1) % photoCount)}
           />
           <Copy variant="quiet" color={palette.page} aria-live="polite">
-            {t('photos.nth', { nth: index + 1, most: photos.length })}
+            {t('photos.counter', { number: index + 1, total: photoCount })}
           </Copy>
           <GlyphButton
             glyph="chevron-forward"
             label={t('photos.next')}
             color={palette.page}
-            onPress={() => turnTo((index + 1) % photos.length)}
+            onPress={() => setSelectedIndex((index + 1) % photoCount)}
           />
         </Inline>
       )}
@@ -85,7 +98,7 @@ function Darkroom({ photos, startAt = 0, actions, onClose }: Props): ReactNode {
   );
 }
 
-/** Fills the screen for as long as it is rendered. */
+/** A full-screen photo viewer, open while it is mounted. */
 export function PhotoViewer(props: Props): ReactNode {
   const { t } = useTranslation();
   return (
@@ -96,7 +109,7 @@ export function PhotoViewer(props: Props): ReactNode {
       placement={styles.placement}
       panel={styles.panel}
     >
-      <Darkroom {...props} />
+      <ViewerContent {...props} />
     </Overlay>
   );
 }
@@ -104,8 +117,8 @@ export function PhotoViewer(props: Props): ReactNode {
 const styles = StyleSheet.create({
   placement: { marginTop: 0, marginBottom: 0 },
   panel: { flex: 1, backgroundColor: palette.text },
-  bar: { paddingHorizontal: space.medium, paddingVertical: space.small },
-  // One height for every caption, so that the photos don't jump as they turn.
-  words: { flexGrow: 0, flexShrink: 0, height: '16%' },
-  wordsBody: { gap: space.hair, paddingHorizontal: space.side, paddingTop: space.medium },
+  toolbar: { paddingHorizontal: space.medium, paddingVertical: space.small },
+  // A fixed height keeps the pager's size constant across captions of different lengths.
+  description: { flexGrow: 0, flexShrink: 0, height: '16%' },
+  descriptionContent: { gap: space.hair, paddingHorizontal: space.side, paddingTop: space.medium },
 });

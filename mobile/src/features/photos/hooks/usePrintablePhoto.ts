@@ -24,7 +24,7 @@ export function usePrintablePhoto(): (key: string, longestSide: number) => Promi
 
   async function findJpeg(key: string): Promise<string> {
     const held =
-      selectPhotos(store.getState()).copies[key] ??
+      selectPhotos(store.getState()).localUris[key] ??
       (await photoShelf.findCached(cacheKeyOf(key, 'full')));
     if (held && (await formatFor(photoShelf, held)) === SaveFormat.JPEG) return held;
     return photoShelf

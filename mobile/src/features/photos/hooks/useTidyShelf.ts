@@ -15,7 +15,7 @@ async function tidyShelf(store: MemberStore, shelf: PhotoShelf): Promise<void> {
   const state = store.getState();
   const unsent = copies.length > 0 ? JSON.stringify([state.kept.values, selectOutbox(state)]) : '';
   const needed = Object.fromEntries(copies.filter(([key]) => unsent.includes(key)));
-  store.dispatch(photoActions.shelved(needed));
+  store.dispatch(photoActions.addLocalUris(needed));
   for (const [key] of copies.filter(([each]) => !(each in needed))) {
     await shelf.retire(
       key,
@@ -31,7 +31,7 @@ export function useTidyShelf(): void {
   useEffect(() => {
     tidyShelf(store, photoShelf).catch((error: unknown) => {
       console.error(error);
-      store.dispatch(photoActions.shelved({}));
+      store.dispatch(photoActions.addLocalUris({}));
     });
   }, [store, photoShelf]);
 }

@@ -4,12 +4,14 @@ export const photos = {
   addShort: 'Add',
   change: 'Change photo',
   remove: 'Remove photo',
-  numbered: 'Photo {{nth}}',
-  removeNumbered: 'Remove photo {{nth}}',
-  nth: '{{nth}} of {{most}}',
+  numbered: 'Photo {{number}}',
+  removeNumbered: 'Remove photo {{number}}',
+  counter: '{{number}} of {{total}}',
   viewer: 'Photos',
   previous: 'Previous photo',
   next: 'Next photo',
+  processing: 'Getting your photos ready',
+  stillProcessing: 'We’re still getting your photos ready. Please try again in a moment.',
   uploading_one: 'Uploading photo',
   uploading_other: 'Uploading photo {{nth}} of {{count}}',
   uploadFailed: "Couldn't upload photo – try again",
@@ -18,7 +20,9 @@ export const photos = {
   someLeftOut: 'Not every file could be added. {{reason}}',
   tooMany_one: 'There was room for one more photo, so we added the first.',
   tooMany_other: 'There was room for {{count}} more photos, so we added the first {{count}}.',
-  accessRefused:
+  libraryError:
+    'Your phone couldn’t open that photo. If it’s kept in the cloud, check your connection and try again.',
+  permissionDenied:
     'Sunpatch isn’t allowed to open your photos. You can allow it in Settings. What you’ve entered is still here.',
   openSettings: 'Open Settings',
 };
