@@ -1,4 +1,3 @@
-import type { HeldPet } from '@/features/pets';
-
-export const RememberedToday = (_props: { pet: HeldPet }): null => null;
+export { RememberedToday } from './components/RememberedToday';
+export { CareHistoryScreen } from './screens/CareHistoryScreen';
 export { PetLifeScreen } from './screens/PetLifeScreen';

@@ -1,6 +1,7 @@
 export { NoPetsYet } from './components/NoPetsYet';
 export { PetGone } from './components/PetGone';
 export { PetPortrait } from './components/PetPortrait';
+export { PetStatusTag } from './components/PetStatusTag';
 export { PetSwitch } from './components/PetSwitch';
 export { useChosenPet, usePet, usePets } from './hooks/usePets';
 export { useLifeSpan, usePetLine } from './hooks/usePetLine';

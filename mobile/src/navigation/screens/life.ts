@@ -1,4 +1,6 @@
-import { PetLifeScreen } from '@/features/life';
+import { CareHistoryScreen, PetLifeScreen } from '@/features/life';
+import { MemoryEditorScreen } from '@/features/memories';
+import { MilestoneEditorScreen } from '@/features/milestones';
 import { PetEditorScreen, VetNumbersScreen } from '@/features/pets';
 import type { ScreenTable } from '@/types/routes';
 import type { LifeRoutes } from '@/types/routes/life';
@@ -7,4 +9,7 @@ export const lifeScreens: ScreenTable<LifeRoutes> = {
   PetEditor: PetEditorScreen,
   PetDetail: PetLifeScreen,
   VetNumbers: VetNumbersScreen,
+  MemoryEditor: MemoryEditorScreen,
+  MilestoneEditor: MilestoneEditorScreen,
+  CareHistory: CareHistoryScreen,
 };

@@ -5,4 +5,7 @@ export type LifeRoutes = {
   PetEditor: { petId?: string; remembered?: boolean } | undefined;
   PetDetail: { petId: string; tab?: PetTab };
   VetNumbers: { petId: string };
+  MemoryEditor: { petId: string; id?: string };
+  MilestoneEditor: { petId: string; id?: string };
+  CareHistory: { petId: string };
 };

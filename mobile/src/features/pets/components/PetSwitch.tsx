@@ -22,32 +22,32 @@ type Props = {
   pet: HeldPet;
   onChoose: (petId: string) => void;
   large?: boolean;
-  /** Shown in place of the portrait and name. */
+  /** Replaces the portrait and name. */
   label?: string;
 };
 
-/** Shows whose page this is, and opens the list of pets. */
+/** Shows the selected `pet`, and opens a sheet to select another. */
 export function PetSwitch({ pet, onChoose, large, label }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pets = usePets();
-  const lineOf = usePetLine();
-  const [choosing, setChoosing] = useState(false);
+  const formatPetLine = usePetLine();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const choices = pets.map((each) => ({
-    title: each.name,
-    detail: each.status === 'remembered' ? t('pets.remembered') : lineOf(each),
-    leading: <PetPortrait pet={each} size={38} />,
-    chosen: each.id === pet.id,
-    onPress: () => onChoose(each.id),
+  const choices = pets.map((option) => ({
+    title: option.name,
+    detail: option.status === 'remembered' ? t('pets.remembered') : formatPetLine(option),
+    leading: <PetPortrait pet={option} size={38} />,
+    chosen: option.id === pet.id,
+    onPress: () => onChoose(option.id),
   }));
 
   return (
     <>
       <Touch
         aria-label={t('pets.switch', { name: label ?? pet.name })}
-        onPress={() => setChoosing(true)}
-        style={styles.switch}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.switch, label !== undefined && styles.labelled]}
       >
         {!label && <PetPortrait pet={pet} size={large ? 60 : 36} />}
         <Stack gap="hair" fill>
@@ -64,20 +64,20 @@ export function PetSwitch({ pet, onChoose, large, label }: Props): ReactNode {
               {pet.status === 'remembered' ? (
                 <PetStatusTag status={pet.status} />
               ) : (
-                <Copy variant="quiet">{lineOf(pet)}</Copy>
+                <Copy variant="quiet">{formatPetLine(pet)}</Copy>
               )}
             </Inline>
           )}
         </Stack>
       </Touch>
-      {choosing && (
+      {isSheetOpen && (
         <ChoiceSheet
           title={t('pets.choose')}
           choices={[
             ...choices,
             { title: t('pets.add'), glyph: 'add', onPress: () => navigation.navigate('PetEditor') },
           ]}
-          onClose={() => setChoosing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
@@ -91,4 +91,5 @@ const styles = StyleSheet.create({
     gap: space.medium,
     borderRadius: corner.card,
   },
+  labelled: { paddingVertical: space.small + space.hair },
 });

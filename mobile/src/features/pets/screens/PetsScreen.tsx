@@ -11,6 +11,7 @@ import { Inline, Stack } from '@/components/layout/Stack';
 import { palette } from '@/constants/palette';
 import type { TabProps } from '@/types/routes';
 
+import { JoinCircleLink } from '../components/JoinCircleLink';
 import { NoPetsYet } from '../components/NoPetsYet';
 import { PetPortrait } from '../components/PetPortrait';
 import { PetStatusTag } from '../components/PetStatusTag';
@@ -20,7 +21,7 @@ import { usePets } from '../hooks/usePets';
 export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
   const { t } = useTranslation();
   const pets = usePets();
-  const lineOf = usePetLine();
+  const formatPetLine = usePetLine();
 
   return (
     <Page
@@ -38,12 +39,12 @@ export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
     >
       {pets.length === 0 && <NoPetsYet />}
       {pets.map((pet) => (
-        <Card key={pet.id} onPress={() => navigation.navigate('PetEditor', { petId: pet.id })}>
+        <Card key={pet.id} onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}>
           <Inline gap="medium">
             <PetPortrait pet={pet} size={72} />
             <Stack gap="tight" fill>
               <Copy variant="heading">{pet.name}</Copy>
-              <Copy variant="quiet">{lineOf(pet)}</Copy>
+              <Copy variant="quiet">{formatPetLine(pet)}</Copy>
               <Inline wrap>
                 <PetStatusTag status={pet.status} />
                 <PendingTag of={pet} />
@@ -53,6 +54,7 @@ export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
           </Inline>
         </Card>
       ))}
+      {pets.length > 0 && <JoinCircleLink />}
     </Page>
   );
 }

@@ -1,4 +1,15 @@
+import { dates, memories } from './memories';
 import { pets, vetNumbers } from './pets';
 import { photos } from './photos';
+import { passing, remembered, tribute } from './remembering';
 
-export const lifeStrings = { pets, photos, vetNumbers };
+export const lifeStrings = {
+  dates,
+  memories,
+  passing,
+  pets,
+  photos,
+  remembered,
+  tribute,
+  vetNumbers,
+};

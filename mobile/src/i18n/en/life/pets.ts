@@ -2,6 +2,7 @@ export const pets = {
   firstPet: 'Add your first pet',
   firstPetTitle: 'Who are you caring for?',
   firstPetBody: 'Tell us a little about them. It only takes a moment.',
+  addRemembered: 'Remember a pet who has passed away',
   add: 'Add pet',
   edit: 'Edit {{name}}',
   living: 'Living',
@@ -23,9 +24,22 @@ export const pets = {
   birthDate: 'Birth date (optional)',
   birthDateHint: 'A best guess is fine.',
   conditions: 'Conditions (optional)',
+  ownerOnly: 'Only {{name}}’s owner can change these details.',
+  delete: 'Delete {{name}}’s records',
+  deleteTitle: 'Delete all of {{name}}’s records?',
+  deleteBody:
+    'This removes {{name}}’s photos, memories, dates and tribute, every assessment, medicine and measure, and your tasks, checklist and plans for them. It can’t be undone.',
+  deleteCarersWarning: 'Everyone who helps care for {{name}} loses the shared records too.',
+  deleteAlternative:
+    'If {{name}} has died, “Mark as passed away” stops the reminders and keeps everything.',
+  deleteConfirm: 'Delete for good',
+  deleteCancel: 'Keep everything',
+  deleted: '{{name}}’s records have been deleted.',
 };
 
 export const vetNumbers = {
+  rowTitle: 'Vet’s phone numbers',
+  rowDetail: 'For one-tap calls when it matters',
   title: '{{name}}’s vet',
   why: 'Saved here, these numbers are one tap away under “Get help now”, even with no connection.',
   ownerOnly: 'Only {{name}}’s owner can change these numbers.',

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BlankSlate } from '@/components/common/BlankSlate';
+import { Waiting } from '@/components/common/Waiting';
+import { space } from '@/constants/measures';
+import type { HeldPet } from '@/features/pets';
+import { FirstSyncGate } from '@/features/syncStatus';
+import { useRecords } from '@/sync';
+
+import { buildTimelineRows } from '../services/timelineRows';
+import type { Memory } from '../services/timelineRows';
+import { MemoryRow } from './MemoryRow';
+import { MemoryViewer } from './MemoryViewer';
+
+type Props = { pet: HeldPet; header: ReactElement };
+
+// FlashList anchors the scroll position by default, which would hide a row inserted at index 0.
+const SCROLL_ANCHORING = { disabled: true };
+
+export function MemoryTimeline({ pet, header }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { records, ready } = useRecords('memory', { petId: pet.id });
+  const rows = buildTimelineRows(records);
+  const [viewedMemory, setViewedMemory] = useState<Memory | null>(null);
+  const openEditor = useCallback(
+    ({ petId, id }: Memory) => navigation.navigate('MemoryEditor', { petId, id }),
+    [navigation],
+  );
+
+  const emptyList = (
+    <FirstSyncGate>
+      <BlankSlate
+        glyph="images-outline"
+        title={t('memories.emptyTitle')}
+        body={t('memories.emptyBody', { name: pet.name })}
+      />
+    </FirstSyncGate>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={({ memories }) => memories[0].id}
+        getItemType={({ memories }) => memories[0].kind}
+        renderItem={({ item }) => (
+          <MemoryRow row={item} onView={setViewedMemory} onEdit={openEditor} />
+        )}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={ready ? emptyList : <Waiting />}
+        contentContainerStyle={styles.list}
+      />
+      {viewedMemory && (
+        <MemoryViewer
+          rows={rows}
+          initialMemory={viewedMemory}
+          onEdit={openEditor}
+          onClose={() => setViewedMemory(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.side, paddingTop: space.tight },
+  header: { paddingBottom: space.card },
+});

@@ -1,0 +1,2 @@
+export { MemoryTimeline } from './components/MemoryTimeline';
+export { MemoryEditorScreen } from './screens/MemoryEditorScreen';

@@ -1,0 +1,2 @@
+export { DateList } from './components/DateList';
+export { MilestoneEditorScreen } from './screens/MilestoneEditorScreen';

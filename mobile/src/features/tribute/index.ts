@@ -1,0 +1,2 @@
+export { TributeActions } from './components/TributeActions';
+export { TributePage } from './components/TributePage';
