@@ -20,35 +20,43 @@ function describeWait(seconds: number): string {
   return amount.toLocaleString('en', { style: 'unit', unit, unitDisplay: 'long' });
 }
 
+/** Throws a `rate_limited` refusal if `subject` has no use of `allowance` left. Consumes nothing. */
+export async function assertAllowanceAvailable(
+  db: Queries,
+  allowance: Allowance,
+  subject: string,
+): Promise<void> {
+  const [usage] = await db
+    .select({
+      useCount: count(),
+      retryAfterSeconds: sql<number>`ceil(extract(epoch from min(${allowanceUses.expiresAt}) - now()))::int`,
+    })
+    .from(allowanceUses)
+    .where(
+      and(
+        eq(allowanceUses.subject, subject),
+        eq(allowanceUses.name, allowance.name),
+        gt(allowanceUses.expiresAt, NOW),
+      ),
+    );
+  const { useCount, retryAfterSeconds } = usage!;
+  if (useCount < allowance.most) return;
+  const message = allowance.refusal(describeWait(retryAfterSeconds));
+  throw new Refusal('rate_limited', message, { retryAfterSeconds });
+}
+
 /**
- * Takes one use of a rolling limit, or refuses. Call it inside the transaction that does the
- * work: parallel requests then take turns, and work that fails costs nothing.
+ * Consumes one use of a rolling-window limit and returns its id, or throws `rate_limited`. Pass
+ * the transaction that does the work: concurrent requests are serialized, and a rollback refunds it.
  */
 export async function spendAllowance(
   tx: Queries,
   allowance: Allowance,
   subject: string,
 ): Promise<number> {
-  const { name, most, hours } = allowance;
+  const { name, hours } = allowance;
   await takeTurn(tx, `${name}:${subject}`);
-  const [held] = await tx
-    .select({
-      uses: count(),
-      seconds: sql<number>`ceil(extract(epoch from min(${allowanceUses.expiresAt}) - now()))::int`,
-    })
-    .from(allowanceUses)
-    .where(
-      and(
-        eq(allowanceUses.subject, subject),
-        eq(allowanceUses.name, name),
-        gt(allowanceUses.expiresAt, NOW),
-      ),
-    );
-  if (held && held.uses >= most) {
-    throw new Refusal('rate_limited', allowance.refusal(describeWait(held.seconds)), {
-      retryAfterSeconds: held.seconds,
-    });
-  }
+  await assertAllowanceAvailable(tx, allowance, subject);
   const [use] = await tx
     .insert(allowanceUses)
     .values({ name, subject, expiresAt: sql`now() + make_interval(hours => ${hours})` })

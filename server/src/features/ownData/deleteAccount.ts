@@ -7,6 +7,7 @@ import { markAccountDeleted } from '../accounts/deletedMarks';
 import { profiles } from '../accounts/tables';
 import { allowanceUses } from '../allowances/tables';
 import { forgetInCircles } from '../circle/membership';
+import { invites } from '../circle/tables';
 import { eraseCommunityWriting } from '../community/eraseWriting';
 import { leaveConversations } from '../messages/leave';
 import { moderatorActions } from '../moderation/tables';
@@ -15,10 +16,15 @@ import { releaseMemberPhotos, removePhotos } from '../photos/remove';
 import { recordRemoval } from '../removals/record';
 import { streamMembers, streams } from '../sync/tables';
 
-type Leaving = { memberId: string; eraseWords: boolean };
+type DeletionRequest = { memberId: string; eraseWords: boolean };
 
-/** Whom to tell, and which files to remove, once the deletion is committed. */
-type Aftermath = { photoKeys: string[]; carers: string[]; petIds: string[]; partners: string[] };
+/** The files to remove, and the members and streams to notify, after the commit. */
+type PostCommitWork = {
+  photoKeys: string[];
+  carerIds: string[];
+  petIds: string[];
+  conversationPartnerIds: string[];
+};
 
 /** Holds back writes and hand-overs in every stream that the member ever held. */
 async function lockStreams(tx: Queries, memberId: string): Promise<string[]> {
@@ -32,9 +38,9 @@ async function lockStreams(tx: Queries, memberId: string): Promise<string[]> {
   return held.map(({ id }) => id);
 }
 
-/** Returns the carers who lose a pet. */
-async function endOwnPets(tx: Queries, memberId: string): Promise<string[]> {
-  const owned = await tx
+/** Deletes the pets that `memberId` owns, with their invitations. Returns their carers' ids. */
+async function deleteOwnedPets(tx: Queries, memberId: string): Promise<string[]> {
+  const ownedPets = await tx
     .select({ petId: streamMembers.streamId })
     .from(streamMembers)
     .where(
@@ -45,42 +51,48 @@ async function endOwnPets(tx: Queries, memberId: string): Promise<string[]> {
         isNull(streamMembers.endedAt),
       ),
     );
-  const holders: string[] = [];
-  for (const { petId } of owned) holders.push(...(await endPetStream(tx, petId)));
-  return holders.filter((id) => id !== memberId);
+  const streamMemberIds: string[] = [];
+  for (const { petId } of ownedPets) {
+    streamMemberIds.push(...(await endPetStream(tx, petId)));
+    await tx.delete(invites).where(eq(invites.petId, petId));
+  }
+  return streamMemberIds.filter((id) => id !== memberId);
 }
 
-async function eraseRows(tx: Queries, { memberId, eraseWords }: Leaving): Promise<Aftermath> {
+async function deleteMemberRows(
+  tx: Queries,
+  { memberId, eraseWords }: DeletionRequest,
+): Promise<PostCommitWork> {
   const streamIds = await lockStreams(tx, memberId);
-  const aftermath = {
+  const work = {
     photoKeys: await releaseMemberPhotos(tx, memberId),
-    carers: await endOwnPets(tx, memberId),
+    carerIds: await deleteOwnedPets(tx, memberId),
     petIds: await forgetInCircles(tx, memberId),
-    partners: await leaveConversations(tx, memberId, { eraseSent: eraseWords }),
+    conversationPartnerIds: await leaveConversations(tx, memberId, { eraseSent: eraseWords }),
   };
   if (eraseWords) await eraseCommunityWriting(tx, memberId);
   await tx.delete(moderatorActions).where(eq(moderatorActions.targetId, memberId));
   await tx.delete(allowanceUses).where(eq(allowanceUses.subject, memberId));
   await tx.delete(profiles).where(eq(profiles.id, memberId));
 
-  // An ended stream stays only while some carer's devices may still need telling.
-  const holders = tx.select().from(streamMembers).where(eq(streamMembers.streamId, streams.id));
-  const isForsaken = and(
+  // An ended stream is kept as a tombstone only while a carer's membership references it.
+  const memberships = tx.select().from(streamMembers).where(eq(streamMembers.streamId, streams.id));
+  const isOrphaned = and(
     inArray(streams.id, streamIds),
     isNotNull(streams.endedAt),
-    notExists(holders),
+    notExists(memberships),
   );
-  await tx.delete(streams).where(or(eq(streams.id, memberId), isForsaken));
-  return aftermath;
+  await tx.delete(streams).where(or(eq(streams.id, memberId), isOrphaned));
+  return work;
 }
 
 /**
- * Final, and safe to repeat. The rows go in one transaction, which also marks the photos, so the
- * sweep removes any file that a crash leaves behind.
+ * Irreversible and idempotent. One transaction deletes the rows and expires the photos, so
+ * `sweepPhotos` removes any file that remains after a crash.
  */
-export async function deleteAccount(parts: ServerParts, leaving: Leaving): Promise<void> {
-  const { memberId, eraseWords } = leaving;
-  const aftermath = await parts.db.transaction(async (tx) => {
+export async function deleteAccount(parts: ServerParts, request: DeletionRequest): Promise<void> {
+  const { memberId, eraseWords } = request;
+  const work = await parts.db.transaction(async (tx) => {
     const [member] = await tx
       .select()
       .from(profiles)
@@ -89,17 +101,17 @@ export async function deleteAccount(parts: ServerParts, leaving: Leaving): Promi
     await markAccountDeleted(tx, memberId);
     if (!member) return null;
     await forgetAddress(parts, tx, member.email);
-    return eraseRows(tx, leaving);
+    return deleteMemberRows(tx, request);
   });
-  if (!aftermath) return;
+  if (!work) return;
 
   const { events } = parts;
   events.emit('sessionEnded', memberId);
-  events.emit('conversationsChanged', aftermath.partners);
-  for (const carerId of aftermath.carers) events.emit('memberChanged', carerId);
-  for (const petId of aftermath.petIds) events.emit('streamChanged', petId);
+  events.emit('conversationsChanged', work.conversationPartnerIds);
+  for (const carerId of work.carerIds) events.emit('memberChanged', carerId);
+  for (const petId of work.petIds) events.emit('streamChanged', petId);
   await Promise.all([
     recordRemoval(parts, { kind: 'account', memberId, eraseWords }),
-    removePhotos(parts, aftermath.photoKeys),
+    removePhotos(parts, work.photoKeys),
   ]);
 }

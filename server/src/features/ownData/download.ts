@@ -20,14 +20,17 @@ import type { ZipEntry } from './zip';
 
 type Contents = { held: HeldPets; collections: Collection[]; photos: ListedPhoto[] };
 
-async function listContents(db: Queries, memberId: string): Promise<Contents> {
-  const held = await petsHeldBy(db, memberId);
-  const collections = collectionsOf(memberId, held);
-  return { held, collections, photos: await photosIn(db, collections) };
+/** Throws if the media store is unreachable, so that an outage is a 503 and not a truncated zip. */
+async function listContents({ db, media }: ServerParts, memberId: string): Promise<Contents> {
+  const pets = await petsHeldBy(db, memberId);
+  const collections = collectionsOf(memberId, pets);
+  const photos = await photosIn(db, collections);
+  if (photos[0]) await media.exists(photoPath(photos[0].key));
+  return { held: pets, collections, photos };
 }
 
-export async function measureDownload(db: Queries, memberId: string): Promise<DownloadSize> {
-  const { photos } = await listContents(db, memberId);
+export async function measureDownload(parts: ServerParts, memberId: string): Promise<DownloadSize> {
+  const { photos } = await listContents(parts, memberId);
   return { photos: photos.length, bytes: photos.reduce((sum, { bytes }) => sum + bytes, 0) };
 }
 
@@ -81,14 +84,10 @@ async function* zipUp({ db, media, log }: ServerParts, contents: Contents): Asyn
   }
 }
 
-/** Everything that a member wrote, as a zip. Nothing more is read until its reader asks. */
+/** Returns the member's export as a lazy zip stream: rows and photos are read on demand. */
 export async function openDownload(
   parts: ServerParts,
   memberId: string,
 ): Promise<AsyncIterable<Buffer>> {
-  const contents = await listContents(parts.db, memberId);
-  const [firstPhoto] = contents.photos;
-  // While the reply has yet to begin, storage that is down can still be named.
-  if (firstPhoto) await parts.media.exists(photoPath(firstPhoto.key));
-  return zipUp(parts, contents);
+  return zipUp(parts, await listContents(parts, memberId));
 }

@@ -2,7 +2,7 @@ import { deletionQuerySchema } from '@sunpatch/rules/accounts/ownData';
 import { ReadableStream as NodeWebStream } from 'node:stream/web';
 
 import { readQuery } from '../../http/input';
-import { spendAllowance } from '../allowances/spend';
+import { assertAllowanceAvailable, spendAllowance } from '../allowances/spend';
 import type { Allowance } from '../allowances/spend';
 import type { Feature } from '../feature';
 import { deleteAccount } from './deleteAccount';
@@ -25,7 +25,12 @@ export const ownDataFeature: Feature = {
       return c.body(null, 204);
     });
 
-    app.get('/me/export/size', async (c) => c.json(await measureDownload(db, c.get('member').id)));
+    // Also the export's preflight: a phone's native downloader discards error response bodies.
+    app.get('/me/export/size', async (c) => {
+      const { id } = c.get('member');
+      await assertAllowanceAvailable(db, DOWNLOADS, id);
+      return c.json(await measureDownload(parts, id));
+    });
 
     app.get('/me/export', async (c) => {
       const { id } = c.get('member');
