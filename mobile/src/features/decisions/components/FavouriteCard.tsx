@@ -16,7 +16,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useRecord, useSync } from '@/sync';
 
 import type { Favourite } from '../hooks/useFavourites';
-import { JotButton } from './JotButton';
+import { TextRecordButton } from './TextRecordButton';
 import { SpellTrail } from './SpellTrail';
 
 function TodaysMark({ favourite }: { favourite: Favourite }): ReactNode {
@@ -75,7 +75,7 @@ export function FavouriteCard({ favourite, readOnly }: Props): ReactNode {
             {text}
           </Copy>
           <PendingTag of={favourite} />
-          {!readOnly && <JotButton kind="favourite" petId={petId} jotting={favourite} />}
+          {!readOnly && <TextRecordButton kind="favourite" petId={petId} record={favourite} />}
         </Inline>
         {!readOnly && <TodaysMark favourite={favourite} />}
         {spells.length > (readOnly ? 0 : 1) && <SpellTrail spells={spells} />}

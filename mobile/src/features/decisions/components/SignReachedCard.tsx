@@ -15,6 +15,7 @@ import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
+import { VetCallRows } from '@/features/help';
 import type { HeldPet } from '@/features/pets';
 import { useToday } from '@/hooks/useClock';
 import { useRecord, useRecords, useSync } from '@/sync';
@@ -49,6 +50,9 @@ function ReachedSign({ pet, sign, threshold, count }: Props): ReactNode {
           within: threshold.within,
         })}
       </Copy>
+      <Card tone="outline">
+        <VetCallRows pet={pet} />
+      </Card>
       <ActionButton
         variant="outline"
         label={t('signs.openReport')}

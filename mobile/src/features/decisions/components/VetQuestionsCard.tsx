@@ -13,7 +13,7 @@ import { OtherVersions } from '@/features/syncStatus';
 import { useSync } from '@/sync';
 
 import { useJottings } from '../hooks/useJottings';
-import { JotButton } from './JotButton';
+import { TextRecordButton } from './TextRecordButton';
 
 export function VetQuestionsCard({ petId }: { petId: string }): ReactNode {
   const { t } = useTranslation();
@@ -44,12 +44,12 @@ export function VetQuestionsCard({ petId }: { petId: string }): ReactNode {
                 <PendingTag of={question} />
               </Inline>
             </Stack>
-            <JotButton kind="vetQuestion" petId={petId} jotting={question} />
+            <TextRecordButton kind="vetQuestion" petId={petId} record={question} />
           </Inline>
           <OtherVersions kind="vetQuestion" record={question} />
         </Fragment>
       ))}
-      <JotButton kind="vetQuestion" petId={petId} />
+      <TextRecordButton kind="vetQuestion" petId={petId} />
       {shown.length < questions.length && (
         <ActionButton
           variant="link"

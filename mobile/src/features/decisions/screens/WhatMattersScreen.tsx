@@ -11,7 +11,7 @@ import { PetGone, usePet } from '@/features/pets';
 import type { StackProps } from '@/types/routes';
 
 import { FavouriteCard } from '../components/FavouriteCard';
-import { JotButton } from '../components/JotButton';
+import { TextRecordButton } from '../components/TextRecordButton';
 import { SignCard } from '../components/SignCard';
 import { useFavourites } from '../hooks/useFavourites';
 import { useJottings } from '../hooks/useJottings';
@@ -66,7 +66,7 @@ export function WhatMattersScreen({ route, navigation }: StackProps<'WhatMatters
             cards={favourites.map((favourite) => (
               <FavouriteCard key={favourite.id} favourite={favourite} readOnly={readOnly} />
             ))}
-            adder={<JotButton kind="favourite" petId={petId} />}
+            adder={<TextRecordButton kind="favourite" petId={petId} />}
           />
           <Part
             title={t('whatMatters.signs')}

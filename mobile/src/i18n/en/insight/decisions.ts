@@ -54,7 +54,6 @@ export const signs = {
   reached: 'Something you wanted to notice',
   youWrote: 'You wrote that it would be time to talk to the vet:',
   openReport: 'Make a vet report',
-  addNumber: 'Add your vet’s number',
   putAway: 'Put this away',
 };
 

@@ -22,39 +22,36 @@ const SCHEMAS = {
 type Props = {
   kind: keyof typeof SCHEMAS;
   petId: string;
-  /** Left out for a new one. */
-  jotting?: Saved<'favourite'> | Saved<'vetQuestion'>;
+  /** Omitted to create a record. */
+  record?: Saved<'favourite'> | Saved<'vetQuestion'>;
   onClose: () => void;
 };
 
-function JotForm({ kind, petId, jotting, onClose }: Props): ReactNode {
+type FormProps = Props & { confirmDelete: () => Promise<boolean> };
+
+function TextRecordForm({ kind, petId, record, onClose, confirmDelete }: FormProps): ReactNode {
   const { t } = useTranslation();
   const { newId } = useDevice();
-  const confirm = useConfirm();
   const sync = useSync();
-  const form = useCheckedForm(SCHEMAS[kind], { text: jotting?.text ?? '' });
-  const draft = useDraft(form, `${kind}/${jotting?.id ?? petId}`, jotting?.rev);
+  const form = useCheckedForm(SCHEMAS[kind], { text: record?.text ?? '' });
+  const draft = useDraft(form, `${kind}/${record?.id ?? petId}`, record?.rev);
 
-  async function save({ text }: { text: string }): Promise<void> {
-    const record = { petId, id: newId(), asked: false, ...jotting, text };
-    await sync.save(kind, record, { basedOn: draft.basedOn });
+  async function saveRecord({ text }: { text: string }): Promise<void> {
+    const values = { petId, id: newId(), asked: false, ...record, text };
+    await sync.save(kind, values, { basedOn: draft.basedOn });
     draft.forget();
     onClose();
   }
 
-  async function remove(id: string): Promise<void> {
+  async function deleteRecord(id: string): Promise<void> {
     onClose();
-    const agreed = await confirm({
-      title: t(`jotting.${kind}.deleteTitle`),
-      body: t(`jotting.${kind}.deleteBody`),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed) return;
+    if (!(await confirmDelete())) return;
     const marks = kind === 'favourite' ? await sync.read('favouriteMark', { petId }) : [];
     await sync.remove(kind, { petId, id });
     draft.forget();
-    for (const mark of marks) if (mark.favouriteId === id) await sync.remove('favouriteMark', mark);
+    for (const mark of marks.filter(({ favouriteId }) => favouriteId === id)) {
+      await sync.remove('favouriteMark', mark);
+    }
   }
 
   return (
@@ -68,24 +65,36 @@ function JotForm({ kind, petId, jotting, onClose }: Props): ReactNode {
         most={MOST_JOTTED[kind]}
         lines={kind === 'favourite' ? 1 : 3}
       />
-      <SubmitButton besideFields form={form} onSave={save} />
-      {jotting && (
+      <SubmitButton besideFields form={form} onSave={saveRecord} />
+      {record && (
         <ActionButton
           variant="dangerLink"
           label={t('common.delete')}
-          onPress={() => remove(jotting.id)}
+          onPress={() => deleteRecord(record.id)}
         />
       )}
     </>
   );
 }
 
-/** Writes, rewrites or deletes a favourite thing or a question. */
-export function JotSheet(props: Props): ReactNode {
+/** Creates, edits or deletes a `favourite` or `vetQuestion` record. */
+export function TextRecordSheet(props: Props): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { kind, onClose } = props;
+
+  function confirmDelete(): Promise<boolean> {
+    return confirm({
+      title: t(`jotting.${kind}.deleteTitle`),
+      body: t(`jotting.${kind}.deleteBody`),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+  }
+
   return (
-    <Sheet title={t(`jotting.${props.kind}.title`)} onClose={props.onClose}>
-      <JotForm {...props} />
+    <Sheet title={t(`jotting.${kind}.title`)} onClose={onClose}>
+      <TextRecordForm {...props} confirmDelete={confirmDelete} />
     </Sheet>
   );
 }
