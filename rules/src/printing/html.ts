@@ -1,34 +1,43 @@
-/** Text that is already HTML. Only the tags in this file make it. */
-class Trusted {
-  constructor(private readonly source: string) {}
+/**
+ * HTML that needs no further escaping. Only this module constructs it. The chunks are joined once,
+ * in `toString`, so nested templates do not copy megabytes of image data at every level.
+ */
+class SafeHtml {
+  constructor(readonly chunks: readonly string[]) {}
 
   toString(): string {
-    return this.source;
+    return this.chunks.join('');
   }
 }
 
-export type Markup = Trusted;
+export type { SafeHtml };
 
-export type Piece = Markup | string | number | false | null | undefined | readonly Piece[];
+/** `false`, `null` and `undefined` render as nothing. */
+export type HtmlContent =
+  SafeHtml | string | number | false | null | undefined | readonly HtmlContent[];
 
-function render(piece: Piece): string {
-  if (piece instanceof Trusted) return piece.toString();
-  if (Array.isArray(piece)) return piece.map(render).join('');
-  if (piece === false || piece == null) return '';
-  return String(piece).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Escapes everything put into it, except other markup. */
-export function html(strings: TemplateStringsArray, ...pieces: Piece[]): Markup {
-  return new Trusted(strings.map((string, index) => string + render(pieces[index])).join(''));
+function toChunks(content: HtmlContent): readonly string[] {
+  if (content instanceof SafeHtml) return content.chunks;
+  if (Array.isArray(content)) return content.flatMap(toChunks);
+  if (content === false || content == null) return [];
+  return [escapeHtml(String(content))];
 }
 
-/** A style element. What is put into it is escaped too, so it can't close the element. */
-export function css(strings: TemplateStringsArray, ...values: (string | number)[]): Markup {
-  return new Trusted(`<style>${html(strings, ...values)}</style>`);
+/** Template tag that escapes every interpolated value except `SafeHtml`. */
+export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): SafeHtml {
+  return new SafeHtml(literals.flatMap((literal, index) => [literal, ...toChunks(values[index])]));
 }
 
-/** What a member typed, with its line breaks, kept from turning the text around it right to left. */
-export function typed(text: string): Markup {
-  return new Trusted(`<bdi>${render(text).replace(/\r\n?|\n/g, '<br>')}</bdi>`);
+/** Template tag for a style element. `values` are escaped, so they cannot close the element. */
+export function css(literals: TemplateStringsArray, ...values: (string | number)[]): SafeHtml {
+  return new SafeHtml(['<style>', ...html(literals, ...values).chunks, '</style>']);
+}
+
+/** Escapes user input, preserves its line breaks and isolates its text direction. */
+export function renderUserText(text: string): SafeHtml {
+  return new SafeHtml(['<bdi>', escapeHtml(text).replace(/\r\n?|\n/g, '<br>'), '</bdi>']);
 }

@@ -1,40 +1,50 @@
 type Measured = { height: number };
 
-/** Rows under a head, which is drawn again on every page that they reach. */
-type Listing = { headHeight: number; rows: readonly Measured[] };
+/** Rows under a heading that repeats on every page. */
+type Section = { headingHeight: number; rows: readonly Measured[] };
 
-/** Splits rows into the first ones, which fit the room, and the rest. */
-export function splitToFit<Row extends Measured>(
-  rows: readonly Row[],
-  room: number,
-): [fitting: Row[], rest: Row[]] {
-  let used = 0;
-  const count = rows.filter(({ height }) => (used += height) <= room).length;
-  return [rows.slice(0, count), rows.slice(count)];
+/** The part of a section on one page. `isContinued` is true if it started on an earlier page. */
+type Fragment<Source extends Section> = Source & { isContinued: boolean };
+
+export function sumHeights(rows: readonly Measured[]): number {
+  return rows.reduce((sum, { height }) => sum + height, 0);
+}
+
+/** The number of leading `rows` whose total height is at most `availableHeight`. */
+export function countFittingRows(rows: readonly Measured[], availableHeight: number): number {
+  let usedHeight = 0;
+  for (const [index, { height }] of rows.entries()) {
+    usedHeight += height;
+    if (usedHeight > availableHeight) return index;
+  }
+  return rows.length;
 }
 
 /**
- * Deals listings onto pages, never splitting a row. iOS prints with WebKit, which repeats no table
- * header and numbers no page, so the breaks can't be left to it.
+ * Assigns rows to pages without splitting a row. A row taller than `pageHeight` gets its own page.
+ * The app paginates because WebKit, which prints on iOS, neither repeats table headers nor numbers
+ * pages.
  */
-export function dealPages<Part extends Listing>(
-  listings: readonly Part[],
-  room: number,
-): (Part & { isContinued: boolean })[][] {
-  const pages: (Part & { isContinued: boolean })[][] = [];
-  let left = 0;
-  for (const listing of listings) {
-    let waiting = listing.rows;
-    while (waiting.length > 0) {
-      if (listing.headHeight + waiting[0]!.height > left) {
+export function paginateSections<Source extends Section>(
+  sections: readonly Source[],
+  pageHeight: number,
+): Fragment<Source>[][] {
+  const pages: Fragment<Source>[][] = [];
+  let remainingHeight = 0;
+  for (const section of sections) {
+    let remainingRows = section.rows;
+    while (remainingRows.length > 0) {
+      if (section.headingHeight + remainingRows[0]!.height > remainingHeight) {
         pages.push([]);
-        left = room;
+        remainingHeight = pageHeight;
       }
-      left -= listing.headHeight;
-      const rows = waiting.slice(0, Math.max(1, splitToFit(waiting, left)[0].length));
-      pages.at(-1)!.push({ ...listing, rows, isContinued: waiting !== listing.rows });
-      for (const { height } of rows) left -= height;
-      waiting = waiting.slice(rows.length);
+      remainingHeight -= section.headingHeight;
+      const rowCount = Math.max(1, countFittingRows(remainingRows, remainingHeight));
+      const rows = remainingRows.slice(0, rowCount);
+      const isContinued = remainingRows.length < section.rows.length;
+      pages.at(-1)!.push({ ...section, rows, isContinued });
+      remainingHeight -= sumHeights(rows);
+      remainingRows = remainingRows.slice(rowCount);
     }
   }
   return pages;

@@ -1,18 +1,27 @@
 import { css, html } from '@sunpatch/rules/printing/html';
-import type { Markup } from '@sunpatch/rules/printing/html';
-import { PAPER_MARGIN, roomOn } from '@sunpatch/rules/printing/paper';
+import type { SafeHtml } from '@sunpatch/rules/printing/html';
+import { getContentSize, PAPER_MARGIN } from '@sunpatch/rules/printing/paper';
 import type { Size } from '@sunpatch/rules/printing/paper';
 
 import { palette } from '@/constants/palette';
 
-import { ink, LINE, TEXT_SIZE } from './sheets';
-import type { Printout } from './types';
+import {
+  FONT_SIZE,
+  HEADING_HEIGHT,
+  LINE_HEIGHT,
+  PRINT_COLORS,
+  TITLE_FONT_SIZES,
+  TITLE_LINE_HEIGHT_RATIO,
+} from './constants';
+import type { PdfDocument } from './types';
 
-const NOTHING_FROM_OUTSIDE = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+const HEADING_LINE_HEIGHT = 17;
 
-// WebKit prints a point larger than it is. A body of the paper's own width makes it scale back.
-function baseStyles(paper: Size): Markup {
-  const room = roomOn(paper);
+// WebKit lays a page out at 1.25 CSS pixels per point instead of 1.33, unless the content is wider.
+// The explicit body width makes it scale to fit, so a CSS point is a paper point on both platforms.
+function renderBaseStyles(paper: Size): SafeHtml {
+  const contentSize = getContentSize(paper);
   return css`
     @page {
       size: ${paper.width}pt ${paper.height}pt;
@@ -24,11 +33,11 @@ function baseStyles(paper: Size): Markup {
       padding: 0;
     }
     body {
-      width: ${room.width}pt;
-      color: ${ink.text};
+      width: ${contentSize.width}pt;
+      color: ${PRINT_COLORS.text};
       font-family: 'Noto Sans', 'Helvetica Neue', Roboto, Arial, sans-serif;
-      font-size: ${TEXT_SIZE}pt;
-      line-height: ${LINE}pt;
+      font-size: ${FONT_SIZE}pt;
+      line-height: ${LINE_HEIGHT}pt;
       overflow-wrap: anywhere;
       -webkit-text-size-adjust: none;
       -webkit-print-color-adjust: exact;
@@ -37,66 +46,68 @@ function baseStyles(paper: Size): Markup {
     article + article {
       break-before: page;
     }
-    .sheet {
+    .page {
       display: flex;
       flex-direction: column;
-      min-height: ${room.height}pt;
+      min-height: ${contentSize.height}pt;
     }
-    .sheet > footer {
+    .page > footer {
       display: flex;
       justify-content: space-between;
       gap: 18pt;
       margin-top: auto;
       padding-top: 6pt;
-      color: ${ink.quiet};
+      color: ${PRINT_COLORS.muted};
       font-size: 7.5pt;
       line-height: 10pt;
+      white-space: nowrap;
     }
-    .kicker {
+    .document-title {
       display: flex;
       justify-content: space-between;
       color: ${palette.link};
       font-weight: 700;
     }
     h1 {
-      color: ${ink.head};
-      font-size: 22pt;
-      line-height: 1.3;
+      color: ${PRINT_COLORS.heading};
+      font-size: ${TITLE_FONT_SIZES.normal}pt;
+      line-height: ${TITLE_LINE_HEIGHT_RATIO};
     }
-    h1.long {
-      font-size: 13pt;
+    h1.compact {
+      font-size: ${TITLE_FONT_SIZES.compact}pt;
     }
     h2 {
-      color: ${ink.head};
+      padding-top: ${HEADING_HEIGHT - HEADING_LINE_HEIGHT}pt;
+      color: ${PRINT_COLORS.heading};
       font-size: 10.5pt;
-      line-height: 17pt;
+      line-height: ${HEADING_LINE_HEIGHT}pt;
     }
     h2 small {
       margin-left: 4pt;
-      color: ${ink.quiet};
+      color: ${PRINT_COLORS.muted};
       font-size: 8pt;
       font-weight: 400;
       line-height: 1;
     }
-    .quiet {
-      color: ${ink.quiet};
+    .muted {
+      color: ${PRINT_COLORS.muted};
     }
-    .whole {
-      flex: none;
-      white-space: nowrap;
+    .truncated {
+      overflow: hidden;
+      text-overflow: ellipsis;
     }
   `;
 }
 
-export function wholeDocument({ title, styles, body }: Printout, paper: Size): string {
+export function renderHtmlDocument({ title, styles, body }: PdfDocument, paper: Size): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="${NOTHING_FROM_OUTSIDE}" />
+        <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${baseStyles(paper)} ${styles}
+        ${renderBaseStyles(paper)} ${styles}
       </head>
       <body>
         ${body}

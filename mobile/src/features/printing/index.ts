@@ -1,3 +1,5 @@
-export { usePress } from './hooks/usePress';
-export { ink, LINE, numberedSheets, TEXT_SIZE } from './sheets';
-export type { Listing, Press, PrintedRow, Printout } from './types';
+export { FONT_SIZE, FOOTER_HEIGHT, HEADING_HEIGHT, LINE_HEIGHT, PRINT_COLORS } from './constants';
+export { renderDocumentHeader, renderHeading, renderInlineList } from './headings';
+export { usePdfExport } from './hooks/usePdfExport';
+export { getMarkup, renderNumberedPages } from './pages';
+export type { Block, PdfDocument, PrintContext, Section } from './types';

@@ -1,22 +1,21 @@
 import type { Day } from '@sunpatch/rules/days';
-import type { Markup, Piece } from '@sunpatch/rules/printing/html';
+import type { HtmlContent, SafeHtml } from '@sunpatch/rules/printing/html';
 import type { Size } from '@sunpatch/rules/printing/paper';
 import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/hooks/useFormats';
 
-/** What every printed page is set with. */
-export type Press = { t: TFunction; formats: Formats; today: Day; room: Size };
+export type PrintContext = { t: TFunction; formats: Formats; today: Day; contentSize: Size };
 
-/** The title also names the file. */
-export type Printout = { title: string; styles: Piece; body: Piece };
+/** `title` is also the file name. */
+export type PdfDocument = { title: string; styles: HtmlContent; body: HtmlContent };
 
-/** The height is in points. */
-export type PrintedRow = { height: number; markup: Markup };
+/** `height` is an upper estimate in points: expo-print cannot measure content before printing. */
+export type Block = { height: number; markup: SafeHtml };
 
-export type Listing = {
-  headHeight: number;
-  rows: readonly PrintedRow[];
-  /** Draws the rows that fall on one page, under their head. */
-  frame: (rows: Markup[], isContinued: boolean) => Piece;
+export type Section = {
+  headingHeight: number;
+  rows: readonly Block[];
+  /** Renders the heading and the rows of one page. `subtitle` follows the heading's title. */
+  render: (rows: SafeHtml[], subtitle?: string) => HtmlContent;
 };

@@ -1,5 +1,5 @@
 export { StatusCounts } from './components/StatusCounts';
 export { NoteSearchScreen } from './screens/NoteSearchScreen';
 export { TrendsScreen } from './screens/TrendsScreen';
-export { describeBasis, describeMark, describeWeek } from './wording';
-export type { Voice } from './wording';
+export { buildMarkLegend, describeBasis, describeWeek, getWeeksTitle } from './wording';
+export type { TextContext } from './wording';

@@ -1,85 +1,88 @@
-import { countDays, lastDays } from '@sunpatch/rules/days';
+import { lastDays } from '@sunpatch/rules/days';
 import type { DayRange } from '@sunpatch/rules/days';
-import { findRangeProblem, MOST_REPORT_DAYS } from '@sunpatch/rules/reports/range';
+import { findRangeProblem } from '@sunpatch/rules/reports/range';
+import { isReportEmpty } from '@sunpatch/rules/reports/vetReport';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { Callout } from '@/components/common/Callout';
-import { ChoiceChip } from '@/components/common/ChoiceChip';
 import { Copy } from '@/components/common/Copy';
-import { MomentBox } from '@/components/form/MomentField';
+import { Waiting } from '@/components/common/Waiting';
 import { Page } from '@/components/layout/Page';
-import { Inline } from '@/components/layout/Stack';
+import { VetQuestionsCard } from '@/features/decisions';
+import { useScheduleWords } from '@/features/medicines';
 import { PetGone, PetSwitch, usePet } from '@/features/pets';
+import type { HeldPet } from '@/features/pets';
+import { usePdfExport } from '@/features/printing';
 import { useToday } from '@/hooks/useClock';
-import { useRecords } from '@/sync';
 import type { StackProps } from '@/types/routes';
 
+import { RangeFields } from '../components/RangeFields';
+import { ReportPreview } from '../components/ReportPreview';
 import { useShareCsv } from '../hooks/useShareCsv';
+import { useVetReport } from '../hooks/useVetReport';
+import { buildReportDocument } from '../pdf/reportDocument';
 
-const QUICK_SPANS = [7, 30, 90, MOST_REPORT_DAYS];
+const DEFAULT_DAY_COUNT = 30;
 
-export function VetReportScreen({ route, navigation }: StackProps<'VetReport'>): ReactNode {
+type Props = { pet: HeldPet; onSelectPet: (petId: string) => void };
+
+function PetReport({ pet, onSelectPet }: Props): ReactNode {
   const { t } = useTranslation();
-  const { petId } = route.params;
-  const pet = usePet(petId);
   const today = useToday();
+  const exportPdf = usePdfExport();
   const shareCsv = useShareCsv();
-  const lastDay = pet?.passedOn ?? today;
-  const [chosen, setRange] = useState<DayRange>();
-  const range = chosen ?? lastDays(30, lastDay);
-  const problem = findRangeProblem(range, today);
-  const count = useRecords('assessment', { petId, ...range }).records.length;
-  if (!pet) return <PetGone />;
+  const formatSchedule = useScheduleWords();
+  const [selectedRange, setSelectedRange] = useState<DayRange>();
+
+  const lastDay = pet.passedOn ?? today;
+  const defaultRange = lastDays(DEFAULT_DAY_COUNT, lastDay);
+  const range = selectedRange ?? defaultRange;
+  const isRangeValid = findRangeProblem(range, today) === null;
+  // An invalid range can span years, so it is never loaded.
+  const loadedReport = useVetReport(pet, isRangeValid ? range : defaultRange);
+  const report = isRangeValid ? loadedReport : undefined;
+
+  async function sharePdf(): Promise<void> {
+    if (!report) return;
+    await exportPdf((context) => buildReportDocument(context, { pet, report, formatSchedule }));
+  }
 
   return (
     <Page
       title={t('report.title')}
       footer={
-        <ActionButton
-          glyph="share-outline"
-          label={t('report.shareCsv')}
-          disabled={problem !== null || count === 0}
-          onPress={() => shareCsv(pet, range)}
-        />
+        <>
+          <ActionButton
+            glyph="share-outline"
+            label={t('printing.share')}
+            disabled={!report || isReportEmpty(report)}
+            onPress={sharePdf}
+          />
+          <ActionButton
+            variant="link"
+            label={t('report.shareCsv')}
+            disabled={!report || report.trend.entries.length === 0}
+            onPress={() => shareCsv(pet, range)}
+          />
+        </>
       }
     >
-      <PetSwitch pet={pet} onChoose={(id) => navigation.setParams({ petId: id })} />
+      <PetSwitch pet={pet} onChoose={onSelectPet} />
       <Copy variant="quiet">{t('report.intro')}</Copy>
-      <Inline wrap role="radiogroup" aria-label={t('trends.range')}>
-        {QUICK_SPANS.map((span) => (
-          <ChoiceChip
-            key={span}
-            label={t('report.lastDays', { count: span })}
-            chosen={range.to === lastDay && countDays(range) === span}
-            onPress={() => setRange(lastDays(span, lastDay))}
-          />
-        ))}
-      </Inline>
-      <MomentBox
-        mode="day"
-        label={t('report.from')}
-        latest={today}
-        value={range.from}
-        onChange={(from) => from && setRange({ ...range, from })}
-      />
-      <MomentBox
-        mode="day"
-        label={t('report.to')}
-        latest={today}
-        value={range.to}
-        onChange={(to) => to && setRange({ ...range, to })}
-        error={problem ? t(`report.problem.${problem}`, { most: MOST_REPORT_DAYS }) : undefined}
-      />
-      {!problem && (
-        <Callout
-          tone="blue"
-          glyph="document-text-outline"
-          message={count > 0 ? t('report.holds', { count }) : t('report.nothing')}
-        />
-      )}
+      <RangeFields range={range} lastDay={lastDay} onChange={setSelectedRange} />
+      {report && <ReportPreview report={report} />}
+      {isRangeValid && !report && <Waiting />}
+      <VetQuestionsCard petId={pet.id} />
     </Page>
+  );
+}
+
+export function VetReportScreen({ route, navigation }: StackProps<'VetReport'>): ReactNode {
+  const pet = usePet(route.params.petId);
+  if (!pet) return <PetGone />;
+  return (
+    <PetReport key={pet.id} pet={pet} onSelectPet={(petId) => navigation.setParams({ petId })} />
   );
 }

@@ -22,27 +22,37 @@ import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import { useFormats } from '@/hooks/useFormats';
 import { useRecords } from '@/sync';
 
-import { describeMark } from '../wording';
+import { buildMarkLegend } from '../wording';
 
-type Props = { petId: string; trend: Trend; line: TrendLine; onLine: (line: TrendLine) => void };
+type Props = {
+  petId: string;
+  trend: Trend;
+  line: TrendLine;
+  onSelectLine: (line: TrendLine) => void;
+};
 
 const TOTAL_SCALE = { ticks: TOTAL_TICKS, bands: TOTAL_BANDS };
 const ITEM_SCALE = { ticks: [0, TOP_SCORE / 2, TOP_SCORE] };
 
 /** The total's line or one item's, with the days on which a medicine began or ended. */
-export function LineCard({ petId, trend: { range, entries }, line, onLine }: Props): ReactNode {
+export function LineCard({
+  petId,
+  trend: { range, entries },
+  line,
+  onSelectLine,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const [choosing, setChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { records: medicines } = useRecords('medicine', { petId });
   const marks = letterMarks(medicineMarks(medicines, range), range);
   const points = pointsOf(entries, line);
   const scale = line === 'total' ? TOTAL_SCALE : ITEM_SCALE;
 
-  const nameOf = (each: TrendLine): string =>
-    each === 'total' ? t('trends.dailyTotal') : t(`scoreItems.${each}.name`);
+  const getLineName = (option: TrendLine): string =>
+    option === 'total' ? t('trends.dailyTotal') : t(`scoreItems.${option}.name`);
   const description = t('trends.chartText', {
-    line: nameOf(line),
+    line: getLineName(line),
     top: scale.ticks.at(-1),
     points: points
       .map(({ day, value }) => t('trends.chartPoint', { day: formats.day(day, 'short'), value }))
@@ -52,27 +62,27 @@ export function LineCard({ petId, trend: { range, entries }, line, onLine }: Pro
   return (
     <Card
       tone="outline"
-      title={nameOf(line)}
-      action={{ label: t('trends.changeLine'), onPress: () => setChoosing(true) }}
+      title={getLineName(line)}
+      action={{ label: t('trends.changeLine'), onPress: () => setIsSheetOpen(true) }}
     >
       <DayChart description={description} range={range} points={points} marks={marks} {...scale} />
-      {marks.map((mark, index) => (
+      {buildMarkLegend({ t, formats }, marks).map(({ letter, text }, index) => (
         <Inline key={index} accessible>
-          <Tag tone="blue" label={mark.letter} />
+          <Tag tone="blue" label={letter} />
           <Copy variant="quiet" fill>
-            {describeMark({ t, formats }, mark)}
+            {text}
           </Copy>
         </Inline>
       ))}
-      {choosing && (
+      {isSheetOpen && (
         <ChoiceSheet
           title={t('trends.chooseLine')}
-          choices={TREND_LINES.map((each) => ({
-            title: nameOf(each),
-            chosen: each === line,
-            onPress: () => onLine(each),
+          choices={TREND_LINES.map((option) => ({
+            title: getLineName(option),
+            chosen: option === line,
+            onPress: () => onSelectLine(option),
           }))}
-          onClose={() => setChoosing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </Card>

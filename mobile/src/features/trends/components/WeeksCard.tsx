@@ -11,15 +11,15 @@ import { palette } from '@/constants/palette';
 import { useToday } from '@/hooks/useClock';
 import { useFormats } from '@/hooks/useFormats';
 
-import { describeBasis } from '../wording';
+import { describeBasis, getWeeksTitle } from '../wording';
 
 export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isCurrent = weeks.later.range.to === useToday();
+  const today = useToday();
 
   return (
-    <Card testID="weeks" title={t(isCurrent ? 'weeks.title' : 'weeks.titleOfPast')}>
+    <Card testID="weeks" title={getWeeksTitle(t, weeks, today)}>
       {weeks.items.map((row) => {
         const item = t(`scoreItems.${row.item}.name`);
         const [earlier, later] = [row.earlier.toFixed(1), row.later.toFixed(1)];

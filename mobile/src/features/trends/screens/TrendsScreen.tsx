@@ -58,7 +58,7 @@ export function TrendsScreen({ route, navigation }: StackProps<'Trends'>): React
       {ready && trend.hasEnoughDays && (
         <>
           <AverageCard name={pet.name} trend={trend} />
-          <LineCard petId={petId} trend={trend} line={line} onLine={setLine} />
+          <LineCard petId={petId} trend={trend} line={line} onSelectLine={setLine} />
           <StatusCounts counts={trend.counts} />
           <WeeksCard weeks={compareWeeks(records, range.to)} />
         </>

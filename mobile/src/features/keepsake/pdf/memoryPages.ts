@@ -1,0 +1,87 @@
+import type { EmbeddedPhoto } from '@sunpatch/rules/keepsakes/photoBudget';
+import { html, renderUserText } from '@sunpatch/rules/printing/html';
+import type { SafeHtml } from '@sunpatch/rules/printing/html';
+import { countLines } from '@sunpatch/rules/printing/lines';
+import { paginateSections } from '@sunpatch/rules/printing/pages';
+import type { Size } from '@sunpatch/rules/printing/paper';
+import { clsx } from 'clsx';
+
+import { getMarkup } from '@/features/printing';
+import type { Block, PrintContext } from '@/features/printing';
+
+import { isPhotoMissing } from '../services/loadPhotos';
+import type { LoadedMemory } from '../types';
+import { CAPTION_FONT, GAP, PAGE_HEADER_HEIGHT, TEXT_WIDTH } from './styles';
+
+const MIN_PHOTO_HEIGHT = 200;
+const MAX_CENTERED_LINES = 3;
+
+/** Scales `photo` to fit `bounds`. It never crops, because the subject's position is unknown. */
+export function renderPhoto(photo: EmbeddedPhoto, bounds: Size): Block & Size {
+  const scale = Math.min(bounds.width / photo.width, bounds.height / photo.height);
+  const width = Math.floor(photo.width * scale);
+  const height = Math.floor(photo.height * scale);
+  const style = `width: ${width}pt; height: ${height}pt`;
+  return { width, height, markup: html`<img alt="" style="${style}" src="${photo.uri}" />` };
+}
+
+function renderCaption({ t, formats }: PrintContext, memory: LoadedMemory, width: number): Block {
+  const { caption, takenOn } = memory;
+  const lineCount = caption ? countLines(caption, CAPTION_FONT.size, width) : 0;
+  const labels: string[] = [];
+  if (takenOn) labels.push(formats.day(takenOn, 'full'));
+  if (isPhotoMissing(memory)) labels.push(t('keepsake.missingPhotoLabel'));
+  return {
+    height: (lineCount + labels.length) * CAPTION_FONT.lineHeight,
+    markup: html`<figcaption class="${clsx({ long: lineCount > MAX_CENTERED_LINES })}">
+      ${caption && html`<p>${renderUserText(caption)}</p>`}
+      ${labels.map((label) => html`<p class="label">${label}</p>`)}
+    </figcaption>`,
+  };
+}
+
+/** A photo and its caption take half a page: side by side for a portrait photo, otherwise stacked. */
+function renderMemory(context: PrintContext, memory: LoadedMemory): Block {
+  const { width, height } = context.contentSize;
+  const { photo } = memory;
+  const halfPageHeight = Math.floor((height - PAGE_HEADER_HEIGHT) / 2) - GAP;
+
+  if (photo && memory.caption && photo.height > photo.width) {
+    const image = renderPhoto(photo, { width: width / 2, height: halfPageHeight });
+    const sideCaption = renderCaption(context, memory, width - image.width - 3 * GAP);
+    if (sideCaption.height <= halfPageHeight) {
+      return {
+        height: halfPageHeight + GAP,
+        markup: html`<figure class="side-by-side">${image.markup}${sideCaption.markup}</figure>`,
+      };
+    }
+  }
+
+  const caption = renderCaption(context, memory, TEXT_WIDTH);
+  if (!photo) {
+    return { height: caption.height + 2 * GAP, markup: html`<figure>${caption.markup}</figure>` };
+  }
+  const maxPhotoHeight = Math.max(MIN_PHOTO_HEIGHT, halfPageHeight - caption.height - GAP / 2);
+  const image = renderPhoto(photo, { width, height: maxPhotoHeight });
+  return {
+    height: image.height + GAP / 2 + caption.height + GAP,
+    markup: html`<figure>${image.markup}${caption.markup}</figure>`,
+  };
+}
+
+export function renderMemoryPages(
+  context: PrintContext,
+  memories: readonly LoadedMemory[],
+): SafeHtml[] {
+  const rows = memories.map((memory) => renderMemory(context, memory));
+  const section = { headingHeight: PAGE_HEADER_HEIGHT, rows };
+  return paginateSections([section], context.contentSize.height)
+    .flat()
+    .map(
+      (page) =>
+        html`<article class="page">
+          <p class="label page-header">${context.t('keepsake.memories')}</p>
+          ${getMarkup(page.rows)}
+        </article>`,
+    );
+}
