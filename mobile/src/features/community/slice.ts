@@ -11,61 +11,64 @@ import type { MemberState } from '@/services/store';
 
 import { postsApi } from './services/postsApi';
 
-/** A post is null once it is gone. Only a reply newer than `asOf` can bring it back. */
-type Sighting = { asOf: string; post: Post | null };
+/** `post` is null once it is unavailable. Only a response newer than `asOf` replaces a snapshot. */
+type PostSnapshot = { asOf: string; post: Post | null };
 
 export type PostsState = {
-  /** The newest word on each post from any reply, so that every list shows the same. */
-  latest: Record<string, Sighting>;
-  /** Reactions that the member has chosen and the server has yet to confirm. */
-  wanted: Record<string, Partial<Record<Reaction, boolean>>>;
+  /** The newest snapshot of each post from any response, by id, so that all lists agree. */
+  latest: Record<string, PostSnapshot>;
+  /** Optimistic reaction states that the server has not confirmed, by post id. */
+  pendingReactions: Record<string, Partial<Record<Reaction, boolean>>>;
 };
 
-export type Wish = { postId: string; kind: Reaction; on: boolean | undefined };
+/** An undefined `isActive` clears the pending state. */
+type PendingReaction = { postId: string; kind: Reaction; isActive: boolean | undefined };
 
-const AFTER_EVERY_INSTANT = '~';
+const MAX_TIMESTAMP = '9999-12-31T23:59:59.999Z';
 
-function note(state: PostsState, posts: readonly Post[]): void {
-  const known = original(state)!.latest;
+function storeSnapshots(state: PostsState, posts: readonly Post[]): void {
+  // Reading through `original` avoids an Immer proxy for each post.
+  const { latest } = original(state)!;
   for (const post of posts) {
-    if (post.asOf > (known[post.id]?.asOf ?? '')) state.latest[post.id] = { asOf: post.asOf, post };
+    const storedAsOf = latest[post.id]?.asOf ?? '';
+    if (post.asOf > storedAsOf) state.latest[post.id] = { asOf: post.asOf, post };
   }
 }
 
-const { feed, post: onePost, publishPost, editPost, deletePost } = postsApi.endpoints;
+const { feed, post: postById, publishPost, editPost, deletePost } = postsApi.endpoints;
 
 const slice = createSlice({
   name: 'posts',
-  initialState: { latest: {}, wanted: {} } as PostsState,
+  initialState: { latest: {}, pendingReactions: {} } as PostsState,
   reducers: {
-    seen: (state, { payload }: PayloadAction<Post>) => note(state, [payload]),
-    wished(state, { payload: { postId, kind, on } }: PayloadAction<Wish>) {
-      state.wanted[postId] = { ...state.wanted[postId], [kind]: on };
+    storePost: (state, { payload }: PayloadAction<Post>) => storeSnapshots(state, [payload]),
+    setPendingReaction({ pendingReactions }, { payload }: PayloadAction<PendingReaction>) {
+      const { postId, kind, isActive } = payload;
+      pendingReactions[postId] = { ...pendingReactions[postId], [kind]: isActive };
     },
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(feed.matchFulfilled, (state, { payload }) =>
-        note(
-          state,
-          payload.pages.flatMap(({ items }) => items),
-        ),
-      )
+      .addMatcher(feed.matchFulfilled, (state, { payload }) => {
+        const posts = payload.pages.flatMap(({ items }) => items);
+        storeSnapshots(state, posts);
+      })
       .addMatcher(
-        isAnyOf(onePost.matchFulfilled, publishPost.matchFulfilled, editPost.matchFulfilled),
-        (state, { payload }) => note(state, [payload]),
+        isAnyOf(postById.matchFulfilled, publishPost.matchFulfilled, editPost.matchFulfilled),
+        (state, { payload }) => storeSnapshots(state, [payload]),
       )
-      .addMatcher(onePost.matchRejected, ({ latest }, { payload, meta }) => {
+      .addMatcher(postById.matchRejected, ({ latest }, { payload, meta }) => {
         const id = meta.arg.originalArgs;
         if (isNotFound(payload)) latest[id] = { asOf: latest[id]?.asOf ?? '', post: null };
       })
       .addMatcher(deletePost.matchFulfilled, ({ latest }, { meta }) => {
-        latest[meta.arg.originalArgs] = { asOf: AFTER_EVERY_INSTANT, post: null };
+        latest[meta.arg.originalArgs] = { asOf: MAX_TIMESTAMP, post: null };
       })
       .addMatcher(safetyApi.endpoints.setBlocked.matchFulfilled, ({ latest }, { meta }) => {
         const { memberId, blocked } = meta.arg.originalArgs;
-        for (const sighting of blocked ? Object.values(latest) : []) {
-          if (sighting.post?.author.id === memberId) sighting.post = null;
+        if (!blocked) return;
+        for (const snapshot of Object.values(latest)) {
+          if (snapshot.post?.author.id === memberId) snapshot.post = null;
         }
       }),
 }).injectInto(rootReducer);
@@ -76,14 +79,14 @@ export function selectPosts(state: MemberState): PostsState {
   return slice.selectSlice(state as MemberState & { posts?: PostsState });
 }
 
-/** A post as every screen should show it now, given some copy of it. Null if it is gone. */
-export function freshest({ latest, wanted }: PostsState, copy: Post): Post | null {
-  const sighting = latest[copy.id];
-  const post = sighting && sighting.asOf >= copy.asOf ? sighting.post : copy;
-  const wishes = wanted[copy.id];
-  if (!post || !wishes) return post;
-  return REACTIONS.reduce((shown, kind) => {
-    const on = wishes[kind];
-    return on === undefined ? shown : withReaction(shown, kind, on);
-  }, post);
+/** Returns the newest version of `cachedPost` with pending reactions applied, or null if unavailable. */
+export function resolvePost(state: PostsState, cachedPost: Post): Post | null {
+  const snapshot = state.latest[cachedPost.id];
+  let post = snapshot && snapshot.asOf >= cachedPost.asOf ? snapshot.post : cachedPost;
+  if (!post) return null;
+  for (const kind of REACTIONS) {
+    const isActive = state.pendingReactions[cachedPost.id]?.[kind];
+    if (isActive !== undefined) post = withReaction(post, kind, isActive);
+  }
+  return post;
 }

@@ -7,9 +7,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/common/ChoiceChip';
 import { space } from '@/constants/measures';
 
-type Props = { chosen: Condition | undefined; onChoose: (condition?: Condition) => void };
+type Props = { value: Condition | undefined; onChange: (condition?: Condition) => void };
 
-export function ConditionChips({ chosen, onChoose }: Props): ReactNode {
+export function ConditionChips({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -17,6 +17,8 @@ export function ConditionChips({ chosen, onChoose }: Props): ReactNode {
       role="radiogroup"
       aria-label={t('community.hub.conditions')}
       showsHorizontalScrollIndicator={false}
+      // iOS ignores a status bar tap when two visible scroll views have `scrollsToTop`.
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.chips}
@@ -25,8 +27,8 @@ export function ConditionChips({ chosen, onChoose }: Props): ReactNode {
         <ChoiceChip
           key={condition ?? 'all'}
           label={condition ? t(`conditions.${condition}`) : t('community.hub.all')}
-          chosen={condition === chosen}
-          onPress={() => onChoose(condition)}
+          chosen={condition === value}
+          onPress={() => onChange(condition)}
         />
       ))}
     </ScrollView>

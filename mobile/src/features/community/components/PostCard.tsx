@@ -12,7 +12,7 @@ import { Copy } from '@/components/common/Copy';
 import { Glyph } from '@/components/common/Glyph';
 import type { GlyphName } from '@/components/common/Glyph';
 import { Inline, Stack } from '@/components/layout/Stack';
-import { corner, glyphSize, space } from '@/constants/measures';
+import { corner, glyphSize } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { Photo } from '@/features/photos';
 import { useMemberDispatch } from '@/services/store';
@@ -23,15 +23,15 @@ import { postActions } from '../slice';
 import { GuidanceLabel } from './GuidanceLabel';
 import { PostTags } from './PostTags';
 
-// More than two lines hold, and little enough to lay out quickly and to hear read aloud.
+// 160 code points overflow two lines, and bound the text to lay out and to read aloud.
 const EXCERPT = /^.{0,160}/u;
 
-type TallyProps = { glyph: GlyphName; text: string; isOwn?: boolean; spoken?: string };
+type CounterProps = { glyph: GlyphName; text: string; isActive?: boolean; label?: string };
 
-function Tally({ glyph, text, isOwn, spoken }: TallyProps): ReactNode {
-  const color = isOwn ? palette.link : palette.quiet;
+function Counter({ glyph, text, isActive, label }: CounterProps): ReactNode {
+  const color = isActive ? palette.link : palette.quiet;
   return (
-    <Inline gap="tight" role={spoken ? 'img' : undefined} aria-label={spoken}>
+    <Inline gap="tight" role={label ? 'img' : undefined} aria-label={label}>
       <Glyph name={glyph} size={glyphSize.small} color={color} />
       <Copy variant="small" color={color}>
         {text}
@@ -46,14 +46,14 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
   const dispatch = useMemberDispatch();
   const age = useAge(post.createdAt);
 
-  function open(): void {
-    // A post from a saved list is in no reply, and must open offline all the same.
-    dispatch(postActions.seen(post));
+  function openPost(): void {
+    // A post from a saved feed is not in the store yet, and the detail screen needs it offline.
+    dispatch(postActions.storePost(post));
     navigation.navigate('Post', { postId: post.id });
   }
 
   return (
-    <Card testID="post-card" onPress={open} style={styles.card}>
+    <Card testID="post-card" onPress={openPost} style={styles.card}>
       <Inline spread wrap>
         <PostTags post={post} />
         <Copy variant="small">{`${post.author.displayName} · ${age}`}</Copy>
@@ -72,16 +72,23 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
         </Inline>
       )}
       {post.type === 'expert_tip' && <GuidanceLabel />}
-      <Inline wrap style={styles.tallies}>
+      <Inline wrap gap="medium">
         {REACTIONS.map((kind) => {
-          const isOwn = post.myReactions.includes(kind);
+          const isActive = post.myReactions.includes(kind);
           const text = `${t(`community.reaction.${kind}`)} ${post[COUNT_OF[kind]]}`;
-          return <Tally key={kind} glyph={reactionGlyph(kind, isOwn)} text={text} isOwn={isOwn} />;
+          return (
+            <Counter
+              key={kind}
+              glyph={reactionGlyph(kind, isActive)}
+              text={text}
+              isActive={isActive}
+            />
+          );
         })}
-        <Tally
+        <Counter
           glyph="chatbubble-outline"
           text={String(post.commentCount)}
-          spoken={t('community.comments.count', { count: post.commentCount })}
+          label={t('community.comments.count', { count: post.commentCount })}
         />
         {post.editedAt && <Copy variant="small">{t('community.post.edited')}</Copy>}
       </Inline>
@@ -92,5 +99,4 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
 const styles = StyleSheet.create({
   card: { borderRadius: corner.post },
   photo: { flex: 1, maxWidth: '50%', height: 96, borderRadius: corner.input },
-  tallies: { columnGap: space.card, rowGap: space.tight },
 });

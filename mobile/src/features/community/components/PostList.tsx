@@ -1,5 +1,7 @@
-import type { ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { Post, PostFilter } from '@sunpatch/rules/community/posts';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
 
 import { PagedList } from '@/features/remote';
@@ -7,12 +9,23 @@ import { PagedList } from '@/features/remote';
 import { useFeed } from '../hooks/useFeed';
 import { PostCard } from './PostCard';
 
-type Props = { filter: PostFilter; header?: ReactNode; empty: ReactNode; clearance?: number };
+type Props = { filter: PostFilter; header?: ReactNode; empty: ReactNode; bottomPadding?: number };
 
 const renderPost: ListRenderItem<Post> = ({ item }) => <PostCard post={item} />;
 
-export function PostList({ filter, ...list }: Props): ReactNode {
+export function PostList({ filter, ...listProps }: Props): ReactNode {
   const feed = useFeed(filter);
-  // The key starts each filter's list at its top.
-  return <PagedList key={JSON.stringify(filter)} {...feed} {...list} renderItem={renderPost} />;
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <PagedList
+      // A new key resets the scroll offset when `filter` changes.
+      key={JSON.stringify(filter)}
+      ref={listRef}
+      {...feed}
+      {...listProps}
+      renderItem={renderPost}
+    />
+  );
 }

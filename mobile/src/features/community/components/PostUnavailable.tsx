@@ -6,10 +6,10 @@ import { BlankSlate } from '@/components/common/BlankSlate';
 import { Page } from '@/components/layout/Page';
 import { NotLoaded } from '@/features/remote';
 
-import type { SoughtPost } from '../hooks/usePost';
+import type { PostResult } from '../hooks/usePost';
 
-/** The page for a post that is still loading, couldn't be loaded, or is gone. */
-export function PostUnavailable({ post, ...trouble }: SoughtPost): ReactNode {
+/** The page for a post that is loading, failed to load, or is unavailable. */
+export function PostUnavailable({ post, error, onRetry }: PostResult): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +22,7 @@ export function PostUnavailable({ post, ...trouble }: SoughtPost): ReactNode {
           action={{ label: t('community.post.goBack'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <NotLoaded {...trouble} />
+        <NotLoaded error={error} onRetry={onRetry} />
       )}
     </Page>
   );

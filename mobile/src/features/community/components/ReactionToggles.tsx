@@ -12,7 +12,7 @@ import { useMemberDispatch } from '@/services/store';
 import { refusalOf } from '@/utils/refusalOf';
 
 import { reactionGlyph } from '../looks';
-import { react } from '../services/react';
+import { sendReaction } from '../services/sendReaction';
 
 export function ReactionToggles({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -20,27 +20,29 @@ export function ReactionToggles({ post }: { post: Post }): ReactNode {
   const dispatch = useMemberDispatch();
   const canSend = useCanSend();
 
-  // It returns no promise, which would lock the button against the tap that takes it back.
-  function choose(kind: Reaction, on: boolean): void {
-    dispatch(react(post.id, kind, on)).catch((error: unknown) => toast(refusalOf(error).message));
+  // Returning the promise would make the button ignore a second tap until the request settles.
+  function setReaction(kind: Reaction, isActive: boolean): void {
+    dispatch(sendReaction(post.id, kind, isActive)).catch((error: unknown) =>
+      toast(refusalOf(error).message),
+    );
   }
 
   return (
     <Inline wrap>
       {REACTIONS.map((kind) => {
-        const isOwn = post.myReactions.includes(kind);
+        const isActive = post.myReactions.includes(kind);
         return (
           <ActionButton
             key={kind}
             small
             grow
             role="checkbox"
-            aria-checked={isOwn}
-            variant={isOwn ? 'soft' : 'outline'}
-            glyph={reactionGlyph(kind, isOwn)}
+            aria-checked={isActive}
+            variant={isActive ? 'soft' : 'outline'}
+            glyph={reactionGlyph(kind, isActive)}
             label={`${t(`community.reaction.${kind}`)} ${post[COUNT_OF[kind]]}`}
             disabled={!canSend}
-            onPress={() => choose(kind, !isOwn)}
+            onPress={() => setReaction(kind, !isActive)}
           />
         );
       })}

@@ -10,43 +10,54 @@ import { postsApi } from '../services/postsApi';
 type Comments = {
   query: PagedQuery;
   items: PostComment[] | undefined;
-  add: (body: string) => Promise<void>;
-  remove: (comment: PostComment) => Promise<void>;
+  lastSentId: string | undefined;
+  sendComment: (body: string) => Promise<void>;
+  deleteComment: (comment: PostComment) => Promise<void>;
 };
 
-const MOST_SAVED_COMMENTS = 40;
+const MAX_SAVED_COMMENT_COUNT = 40;
+
+/** Keeps the first occurrence of each id. */
+function deduplicateById(comments: PostComment[]): PostComment[] {
+  const commentsById = new Map<string, PostComment>();
+  for (const comment of comments) {
+    if (!commentsById.has(comment.id)) commentsById.set(comment.id, comment);
+  }
+  return [...commentsById.values()];
+}
 
 export function useComments(postId: string): Comments {
   const query = postsApi.useCommentsInfiniteQuery(postId, { refetchOnMountOrArgChange: true });
-  const [addComment] = postsApi.useAddCommentMutation();
-  const [deleteComment] = postsApi.useDeleteCommentMutation();
+  const [sendCreation] = postsApi.useAddCommentMutation();
+  const [sendDeletion] = postsApi.useDeleteCommentMutation();
   const sendOnce = useSendOnce(`comment/${postId}`);
-  // A new comment shows at the foot at once, though pages before it may not have loaded.
-  const [added, setAdded] = useState<PostComment[]>([]);
-  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const [prepended, setPrepended] = useState<PostComment[]>([]);
+  const [appended, setAppended] = useState<PostComment[]>([]);
+  const [deletedIds, setDeletedIds] = useState<string[]>([]);
+  const [lastSentId, setLastSentId] = useState<string>();
 
-  const loaded = useItems(query.currentData);
-  const toSave = useMemo(() => loaded?.slice(0, MOST_SAVED_COMMENTS), [loaded]);
-  const saved = useSavedCopy(`comments/${postId}`, toSave);
-  const held = loaded ?? saved;
-  const items = useMemo(
-    () =>
-      held
-        ?.concat(added.filter((own) => !held.some(({ id }) => id === own.id)))
-        .filter(({ id }) => !removedIds.includes(id)),
-    [held, added, removedIds],
-  );
+  const fetched = useItems(query.currentData);
+  const commentsToSave = useMemo(() => fetched?.slice(0, MAX_SAVED_COMMENT_COUNT), [fetched]);
+  const saved = useSavedCopy(`comments/${postId}`, commentsToSave);
+  const loaded = fetched ?? saved;
+  const items = useMemo(() => {
+    if (!loaded) return undefined;
+    const comments = deduplicateById([...prepended, ...loaded, ...appended]);
+    return comments.filter(({ id }) => !deletedIds.includes(id));
+  }, [prepended, loaded, appended, deletedIds]);
 
-  return {
-    query,
-    items,
-    async add(body) {
-      const comment = await sendOnce(body, (id) => addComment({ id, postId, body }).unwrap());
-      setAdded((before) => [...before, comment]);
-    },
-    async remove(comment) {
-      await deleteComment(comment).unwrap();
-      setRemovedIds((before) => [...before, comment.id]);
-    },
-  };
+  async function sendComment(body: string): Promise<void> {
+    const comment = await sendOnce(body, (id) => sendCreation({ id, postId, body }).unwrap());
+    // Pages that are still unloaded would push an appended comment off screen.
+    if (query.hasNextPage) setPrepended((previous) => [...previous, comment]);
+    else setAppended((previous) => [...previous, comment]);
+    setLastSentId(comment.id);
+  }
+
+  async function deleteComment(comment: PostComment): Promise<void> {
+    await sendDeletion(comment).unwrap();
+    setDeletedIds((previous) => [...previous, comment.id]);
+  }
+
+  return { query, items, lastSentId, sendComment, deleteComment };
 }

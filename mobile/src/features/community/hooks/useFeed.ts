@@ -8,47 +8,60 @@ import { useMemberSelector } from '@/services/store';
 import { usePreference } from '@/sync';
 
 import { postsApi } from '../services/postsApi';
-import { freshest, selectPosts } from '../slice';
+import { resolvePost, selectPosts } from '../slice';
+import { useDeletedPosts } from './useDeletedPosts';
 
 export type Feed = { query: PagedQuery; items: Post[] | undefined; onRefresh: () => unknown };
 
-const MOST_SAVED_POSTS = 20;
+const MAX_SAVED_POST_COUNT = 20;
 const STALE_AFTER_SECONDS = 60;
 
-function useFreshest(copies: readonly Post[] | undefined): Post[] | undefined {
-  const known = useMemberSelector(selectPosts);
-  return useMemo(() => copies?.flatMap((copy) => freshest(known, copy) ?? []), [copies, known]);
+function useResolvedPosts(posts: readonly Post[] | undefined): Post[] | undefined {
+  const postsState = useMemberSelector(selectPosts);
+  const { deletedIds } = useDeletedPosts();
+  return useMemo(
+    () =>
+      posts
+        ?.filter(({ id }) => !deletedIds.includes(id))
+        .flatMap((post) => resolvePost(postsState, post) ?? []),
+    [posts, postsState, deletedIds],
+  );
 }
 
-function copyName({ q, author, condition, type, without }: PostFilter): string {
+function getCacheKey({ q, author, condition, type, without }: PostFilter): string {
   if (q) return 'search/none';
   return author ? `member/${author}/posts` : `feed/${[condition, type, without].join()}`;
 }
 
-/** Posts from the server, or the saved first page until they come. Searches are not saved. */
-export function useFeed(asked: PostFilter): Feed {
-  const isMuted = usePreference('mute_memorial_posts').enabled && !asked.type && !asked.author;
-  const filter: PostFilter = { ...asked, without: isMuted ? 'memorial' : undefined };
+/** Posts from the server, or the saved first page until they load. Search results are not saved. */
+export function useFeed(requestedFilter: PostFilter): Feed {
+  const isMuteEnabled = usePreference('mute_memorial_posts').enabled;
+  const omitsMemorials = isMuteEnabled && !requestedFilter.type && !requestedFilter.author;
+  const filter: PostFilter = {
+    ...requestedFilter,
+    without: omitsMemorials ? 'memorial' : undefined,
+  };
   const query = postsApi.useFeedInfiniteQuery(filter, {
     refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   });
 
-  const live = useFreshest(useItems(query.currentData));
-  const toSave = useMemo(
-    () => (asked.q ? undefined : live?.slice(0, MOST_SAVED_POSTS)),
-    [asked.q, live],
+  const fetchedPosts = useResolvedPosts(useItems(query.currentData));
+  const postsToSave = useMemo(
+    () => (requestedFilter.q ? undefined : fetchedPosts?.slice(0, MAX_SAVED_POST_COUNT)),
+    [requestedFilter.q, fetchedPosts],
   );
-  const saved = useFreshest(useSavedCopy(copyName(filter), toSave));
+  const savedPosts = useResolvedPosts(useSavedCopy(getCacheKey(filter), postsToSave));
 
-  // Someone far down the list keeps their place.
+  // A refetch shifts the rows, so it is skipped once the member has scrolled past the first page.
   useRefreshOnReturn(() => {
     const isStale = Date.now() - (query.fulfilledTimeStamp ?? 0) > STALE_AFTER_SECONDS * 1000;
-    if (isStale && (query.currentData?.pages.length ?? 0) <= 1) void query.refetch();
+    const pageCount = query.currentData?.pages.length ?? 0;
+    if (isStale && pageCount <= 1) void query.refetch();
   });
 
   return {
     query,
-    items: live ?? saved,
+    items: fetchedPosts ?? savedPosts,
     onRefresh: () => query.refetch({ refetchCachedPages: false }),
   };
 }

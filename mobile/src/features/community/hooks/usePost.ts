@@ -5,22 +5,25 @@ import { useSavedCopy } from '@/services/api/useSavedCopy';
 import { useMemberSelector } from '@/services/store';
 
 import { postsApi } from '../services/postsApi';
-import { freshest, selectPosts } from '../slice';
+import { resolvePost, selectPosts } from '../slice';
 
-export type SoughtPost = {
-  /** Null if it is gone, and undefined until that or the post is known. */
+export type PostResult = {
+  /** Null if it is deleted, hidden or by a blocked member. Undefined until loaded. */
   post: Post | null | undefined;
   error: unknown;
   onRetry: () => unknown;
 };
 
-/** A post at once from any list that showed it, or from its saved copy, and then from the server. */
-export function usePost(id: string): SoughtPost {
+/** Returns the post from the store or its saved copy at once, and refetches it. */
+export function usePost(id: string): PostResult {
   const { error, isFetching, refetch } = postsApi.usePostQuery(id, {
     refetchOnMountOrArgChange: true,
   });
-  const known = useMemberSelector(selectPosts);
-  const sighting = useSavedCopy(`post/${id}`, known.latest[id]);
-  const post = useMemo(() => sighting?.post && freshest(known, sighting.post), [known, sighting]);
+  const postsState = useMemberSelector(selectPosts);
+  const snapshot = useSavedCopy(`post/${id}`, postsState.latest[id]);
+  const post = useMemo(
+    () => snapshot?.post && resolvePost(postsState, snapshot.post),
+    [postsState, snapshot],
+  );
   return { post, error: isFetching ? undefined : error, onRetry: refetch };
 }

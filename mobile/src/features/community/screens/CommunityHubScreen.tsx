@@ -23,13 +23,13 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
   const { t } = useTranslation();
   const { suspended } = useProfile();
   const [{ condition, type }, setFilter] = useState<PostFilter>(route.params ?? {});
-  const [followed, follow] = useState(route.params);
-  if (route.params !== followed) {
-    follow(route.params);
+  const [appliedParams, setAppliedParams] = useState(route.params);
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
     if (route.params?.type) setFilter(route.params);
   }
   const isMuted = usePreference('mute_memorial_posts').enabled && !type;
-  const write = (): void => navigation.navigate('Compose');
+  const openCompose = (): void => navigation.navigate('Compose');
 
   return (
     <Page
@@ -49,24 +49,21 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
         },
       ]}
     >
-      <ConditionChips
-        chosen={condition}
-        onChoose={(next) => setFilter({ type, condition: next })}
-      />
+      <ConditionChips value={condition} onChange={(next) => setFilter({ type, condition: next })} />
       <TypeFilter chosen={type} onChoose={(next) => setFilter({ condition, type: next })} />
-      {/* Before the list, which is endless, so that a keyboard or a screen reader can reach it. */}
+      {/* Precedes the infinite list in focus order, so that a screen reader can reach it. */}
       <View style={styles.floating}>
         <GlyphButton
           variant="filled"
           glyph="create-outline"
           label={t('community.hub.write')}
-          onPress={write}
-          style={styles.write}
+          onPress={openCompose}
+          style={styles.composeButton}
         />
       </View>
       <PostList
         filter={{ condition, type }}
-        clearance={leastHeight.button + 2 * space.side}
+        bottomPadding={leastHeight.button + 2 * space.side}
         header={
           (suspended || isMuted) && (
             <>
@@ -80,7 +77,7 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
             glyph="people-outline"
             title={t('community.hub.emptyTitle')}
             body={t('community.hub.emptyBody')}
-            action={{ label: t('community.hub.writeFirst'), onPress: write }}
+            action={{ label: t('community.hub.writeFirst'), onPress: openCompose }}
           />
         }
       />
@@ -97,5 +94,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     boxShadow: `0 4px 12px ${palette.shadow}`,
   },
-  write: { width: leastHeight.button, height: leastHeight.button },
+  composeButton: { width: leastHeight.button, height: leastHeight.button },
 });

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { PostComment } from '@sunpatch/rules/community/comments';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { Copy } from '@/components/common/Copy';
 import { Page } from '@/components/layout/Page';
 import type { HeaderAction } from '@/components/layout/PageHeader';
 import { usePinAction } from '@/features/pins';
-import { PagedList } from '@/features/remote';
+import { PagedList, useRefreshOnReturn } from '@/features/remote';
 import type { StackProps } from '@/types/routes';
 
 import { CommentBar } from '../components/CommentBar';
@@ -16,47 +16,54 @@ import { CommentRow } from '../components/CommentRow';
 import { PostArticle } from '../components/PostArticle';
 import { PostUnavailable } from '../components/PostUnavailable';
 import { useComments } from '../hooks/useComments';
+import { useContentMenu } from '../hooks/useContentMenu';
 import { usePost } from '../hooks/usePost';
-import { useWritingMenu } from '../hooks/useWritingMenu';
 
 export function PostScreen({ route }: StackProps<'Post'>): ReactNode {
   const { t } = useTranslation();
   const { postId } = route.params;
-  const sought = usePost(postId);
+  const postResult = usePost(postId);
   const comments = useComments(postId);
-  const menu = useWritingMenu(comments.remove);
-  const pin = usePinAction('post', postId);
-  const list = useRef<FlashListRef<PostComment>>(null);
+  const menu = useContentMenu(comments.deleteComment);
+  const pinAction = usePinAction('post', postId);
+  const listRef = useRef<FlashListRef<PostComment>>(null);
 
-  const { post } = sought;
-  if (!post) return <PostUnavailable {...sought} />;
+  const refetchAll = (): unknown => Promise.all([postResult.onRetry(), comments.query.refetch()]);
+  useRefreshOnReturn(refetchAll);
 
-  const options: HeaderAction = {
+  const scrollToComment = useEffectEvent((commentId: string) => {
+    const item = comments.items?.find(({ id }) => id === commentId);
+    if (item) listRef.current?.scrollToItem({ item, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    if (comments.lastSentId) scrollToComment(comments.lastSentId);
+  }, [comments.lastSentId]);
+
+  const { post } = postResult;
+  if (!post) return <PostUnavailable {...postResult} />;
+
+  const menuAction: HeaderAction = {
     glyph: 'ellipsis-horizontal',
     label: t('community.post.menu'),
-    onPress: () => menu.open(post),
+    onPress: () => menu.openMenu(post),
   };
-
-  async function addComment(body: string): Promise<void> {
-    await comments.add(body);
-    requestAnimationFrame(() => list.current?.scrollToEnd({ animated: true }));
-  }
 
   return (
     <Page
       scrolls={false}
       title={t('community.post.title')}
-      actions={post.hidden ? [options] : [pin, options]}
-      footer={<CommentBar postId={postId} onSend={addComment} />}
+      actions={post.hidden ? [menuAction] : [pinAction, menuAction]}
+      footer={<CommentBar postId={postId} onSend={comments.sendComment} />}
     >
       <PagedList
-        ref={list}
+        ref={listRef}
         query={comments.query}
         items={comments.items}
-        onRefresh={() => Promise.all([sought.onRetry(), comments.query.refetch()])}
+        onRefresh={refetchAll}
         header={<PostArticle post={post} />}
         empty={<Copy variant="quiet">{t('community.comments.none')}</Copy>}
-        renderItem={({ item }) => <CommentRow comment={item} onMenu={menu.open} />}
+        errorPlaceholder={<Copy variant="quiet">{t('community.comments.notLoaded')}</Copy>}
+        renderItem={({ item }) => <CommentRow comment={item} onMenu={menu.openMenu} />}
       />
       {menu.sheets}
     </Page>

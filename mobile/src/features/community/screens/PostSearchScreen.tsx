@@ -72,7 +72,7 @@ export function PostSearchScreen(): ReactNode {
     <Page scrolls={false} title={t('community.search.title')}>
       <Stack gap="medium" style={styles.controls}>
         <SearchBar onSearch={setWords} />
-        <ConditionChips chosen={condition} onChoose={setCondition} />
+        <ConditionChips value={condition} onChange={setCondition} />
       </Stack>
       {q ? (
         <PostList filter={{ q, condition }} empty={slate('none')} />

@@ -45,7 +45,7 @@ export function OpenReports(): ReactNode {
         <ReportGroupCard
           key={item.id}
           group={item}
-          taken={decided[item.id]}
+          actions={decided[item.id]}
           onChange={(action) => note(item, action)}
         />
       )}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { QueuedReport, RecordedAction, ReportGroup } from '@sunpatch/rules/moderation/queue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/common/ActionButton';
 import { Copy } from '@/components/common/Copy';
 import { Stack } from '@/components/layout/Stack';
 import { useAge } from '@/features/community';
@@ -13,8 +15,8 @@ import { TargetCard } from './TargetCard';
 
 type Props = {
   group: ReportGroup;
-  /** What this moderator has done since the list was fetched, with the newest reply last. */
-  taken?: RecordedAction[];
+  /** This moderator's actions on `group` since the list was fetched, newest response last. */
+  actions?: RecordedAction[];
   onChange: (action: RecordedAction) => void;
 };
 
@@ -34,39 +36,59 @@ function Reason({ report }: { report: QueuedReport }): ReactNode {
   );
 }
 
-export function ReportGroupCard({ group, taken = [], onChange }: Props): ReactNode {
+export function ReportGroupCard({ group, actions = [], onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const standing = taken.at(-1) ?? group;
-  const inForce = taken.filter(({ undoneAt }) => !undoneAt);
+  const navigation = useNavigation();
+  const targetStatus = actions.at(-1) ?? group;
+  const { subject } = targetStatus;
+  const activeActions = actions.filter(({ undoneAt }) => !undoneAt);
+  const isDismissed = activeActions.some(({ action }) => action === 'dismiss');
   const versions = group.reports.map(({ content }) => JSON.stringify(content));
-  const unlisted = group.reportCount - group.reports.length;
+  const isNewVersion = (index: number): boolean =>
+    index > 0 && versions.indexOf(versions[index]!) === index;
+  const omittedReportCount = group.reportCount - group.reports.length;
 
   return (
-    <TargetCard standing={standing} urgent={group.urgent}>
-      <Evidence caption={t('moderation.asReported')} standing={standing} content={group.content} />
+    <TargetCard standing={targetStatus} urgent={group.urgent}>
+      <Evidence
+        caption={t('moderation.asReported')}
+        standing={targetStatus}
+        content={group.content}
+      />
       <Copy variant="label">{t('moderation.reports', { count: group.reportCount })}</Copy>
       {group.reports.map((report, index) => (
         <Stack key={report.id}>
           <Reason report={report} />
-          {index > 0 && versions.indexOf(versions[index]!) === index && (
+          {isNewVersion(index) && (
             <Evidence
               caption={t('moderation.otherVersion')}
-              standing={standing}
+              standing={targetStatus}
               content={report.content}
             />
           )}
         </Stack>
       ))}
-      {unlisted > 0 && <Copy variant="small">{t('moderation.more', { count: unlisted })}</Copy>}
-      {inForce.map((action) => (
+      {omittedReportCount > 0 && (
+        <Copy variant="small">{t('moderation.more', { count: omittedReportCount })}</Copy>
+      )}
+      {group.urgent && subject && (
+        <ActionButton
+          small
+          variant="soft"
+          glyph="chatbubbles-outline"
+          label={t('moderation.messageSubject', { name: subject.displayName })}
+          onPress={() => navigation.navigate('Conversation', { memberId: subject.id })}
+        />
+      )}
+      {activeActions.map((action) => (
         <ActionLine key={action.id} action={action} onUndone={onChange} />
       ))}
-      {!inForce.some(({ action }) => action === 'dismiss') && (
+      {!isDismissed && (
         <Decisions
-          standing={standing}
+          standing={targetStatus}
           reportId={group.id}
           seenUntil={group.lastReportedAt}
-          isOpen={inForce.length === 0}
+          isOpen={activeActions.length === 0}
           onTaken={onChange}
         />
       )}

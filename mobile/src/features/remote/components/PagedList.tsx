@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionButton } from '@/components/common/ActionButton';
 import { Waiting } from '@/components/common/Waiting';
 import { Stack } from '@/components/layout/Stack';
 import { space } from '@/constants/measures';
@@ -17,6 +19,7 @@ export type PagedQuery = {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError?: boolean;
   fetchNextPage: () => unknown;
   refetch: () => unknown;
 };
@@ -24,56 +27,75 @@ export type PagedQuery = {
 type Props<Item> = {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery;
-  /** Undefined until there is a reply, or a saved copy. */
+  /** Undefined until there is a response or a saved copy. */
   items: readonly Item[] | undefined;
   renderItem: ListRenderItem<Item>;
   header?: ReactNode;
   empty: ReactNode;
-  /** In place of `query.refetch`, for a pull and for "Try again". */
+  /** Replaces the full-size error state where `header` is the main content. The banner then shows. */
+  errorPlaceholder?: ReactNode;
+  /** Replaces `query.refetch` for pull-to-refresh and "Try again". */
   onRefresh?: () => unknown;
-  /** Room at the foot for a floating button. */
-  clearance?: number;
+  bottomPadding?: number;
 };
 
-// New rows at the head should come into view, where the list's default keeps them above it.
-const FROM_THE_TOP = { disabled: true };
+// FlashList's default keeps the scroll position, which would leave prepended rows off screen.
+const SHOW_PREPENDED_ROWS = { disabled: true };
 
-const Gap = (): ReactNode => <View style={styles.gap} />;
+const Separator = (): ReactNode => <View style={styles.separator} />;
 
-/** An endless list from the server, with its loading, empty, failed and offline states. */
+// FlashList calls `onEndReached` once per approach, and RTK Query ignores it during a refetch.
+function NextPageFooter({ query }: { query: PagedQuery }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <Waiting />;
+  if (!query.hasNextPage) return null;
+  return <ActionButton variant="link" label={t('remote.showMore')} onPress={query.fetchNextPage} />;
+}
+
+/** An infinite list from the server, with its loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>({
   query,
   items,
   header,
   empty,
+  errorPlaceholder,
   onRefresh = query.refetch,
-  clearance = space.wide,
-  ...list
+  bottomPadding = space.wide,
+  ...listProps
 }: Props<Item>): ReactNode {
   const refresh = useAction(onRefresh);
-  const isCutOff = useMemberSelector(({ session }) => session.expired || !session.online);
-  const trouble = { error: query.isFetching ? undefined : query.error, onRetry: onRefresh };
+  const isDisconnected = useMemberSelector(({ session }) => session.expired || !session.online);
+  const error = query.isFetching ? undefined : query.error;
+  const onRetry = query.isFetchNextPageError ? query.fetchNextPage : onRefresh;
+  const hasContent = items !== undefined || errorPlaceholder !== undefined;
+  const showsBanner = hasContent && (isDisconnected || error !== undefined);
+  const placeholder = showsBanner ? (
+    errorPlaceholder
+  ) : (
+    <NotLoaded error={error} onRetry={onRetry} />
+  );
 
   return (
     <>
-      {items && (isCutOff || trouble.error !== undefined) && (
-        <View style={styles.callout}>
-          <ConnectionCallout {...trouble} />
+      {showsBanner && (
+        <View style={styles.banner}>
+          <ConnectionCallout error={error} onRetry={onRetry} />
         </View>
       )}
       <FlashList
-        {...list}
+        {...listProps}
         tabIndex={0}
         data={items}
         keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReachedThreshold={2}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        contentContainerStyle={{ paddingHorizontal: space.side, paddingBottom: clearance }}
-        ItemSeparatorComponent={Gap}
+        contentContainerStyle={{ paddingHorizontal: space.side, paddingBottom: bottomPadding }}
+        ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           header ? (
             <Stack gap="card" style={styles.header}>
@@ -81,15 +103,15 @@ export function PagedList<Item extends { id: string }>({
             </Stack>
           ) : null
         }
-        ListEmptyComponent={<>{items ? empty : <NotLoaded {...trouble} />}</>}
-        ListFooterComponent={query.isFetchingNextPage ? <Waiting /> : null}
+        ListEmptyComponent={<>{items ? empty : placeholder}</>}
+        ListFooterComponent={<NextPageFooter query={query} />}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  callout: { paddingHorizontal: space.side, paddingBottom: space.small },
+  banner: { paddingHorizontal: space.side, paddingBottom: space.small },
   header: { paddingTop: space.tight, paddingBottom: space.medium },
-  gap: { height: space.medium },
+  separator: { height: space.medium },
 });

@@ -33,7 +33,7 @@ export const community = {
   search: {
     title: 'Search posts',
     label: 'Words to look for',
-    example: 'Appetite, fluids, ramp',
+    example: 'Such as appetite',
     go: 'Search',
     startTitle: 'Find what helped others',
     startBody: 'Search for a symptom, a treatment or a worry.',
@@ -61,6 +61,7 @@ export const community = {
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
     none: 'No comments yet. A few kind words can mean a lot.',
+    notLoaded: 'Comments will show here once they can be loaded.',
     label: 'Comment',
     placeholder: 'Write a comment',
     send: 'Send comment',

@@ -20,6 +20,7 @@ export const moderation = {
   reportedMessage: 'The reported message',
   noBio: 'No bio',
   noContent: 'The report went when an account was deleted.',
+  messageSubject: 'Message {{name}}',
   action: { hide: 'Hide', dismiss: 'Dismiss', suspend: 'Suspend user' },
   done: {
     hide: 'Hidden by {{name}}',
