@@ -61,3 +61,8 @@ export const statusCounts = (replies) =>
 
 export const atOnce = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+/** Deletes all posts, reports and moderator actions, since every member shares those lists. */
+export function clearCommunity(backend) {
+  return backend.sql('delete from moderator_actions; delete from reports; delete from posts');
+}

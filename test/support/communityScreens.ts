@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { press, tab } from './screen';
 
 /** The cards of the list in view, or those that hold some text. */
@@ -19,4 +21,15 @@ export async function openPost(page, { title }) {
 export async function openQueue(page) {
   await press(page, 'Settings', 'Moderation queue');
   return page;
+}
+
+/** Scrolls a virtualized list down until it renders `locator`. */
+export async function scrollUntilVisible(page, locator) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, height);
+    expect(await locator.count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [50], timeout: 40_000 });
+  await locator.scrollIntoViewIfNeeded();
 }
