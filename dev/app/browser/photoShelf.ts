@@ -29,5 +29,7 @@ export const browserPhotoShelf: PhotoShelf = {
   formPart: async (key) => (await get<Blob>(key, shelf))!,
   findCached: async () => null,
   download: async (_key, url, headers) => URL.createObjectURL(await fetchBlob(url, headers)),
+  // A page has no API to clear the browser's HTTP cache.
+  clearCaches: async () => {},
   erase: () => clear(shelf),
 };

@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { CircleWatch } from '@/features/circle';
 import { LiveConnection } from '@/features/messages';
 import { DeletionWatch } from '@/features/ownData';
-import { PhotoKeeper } from '@/features/photos';
+import { PhotoMaintenance } from '@/features/photos';
 import { ReminderScheduler } from '@/features/reminders';
 import { StorageWatch } from '@/features/syncStatus';
 import { MemberStack } from '@/navigation/MemberStack';
@@ -25,7 +25,7 @@ export function MemberApp({ member }: { member: OpenMember }): ReactNode {
             <MemberStack />
             <LiveConnection />
             <ReminderScheduler />
-            <PhotoKeeper />
+            <PhotoMaintenance />
             <CircleWatch />
             <StorageWatch />
             <DeletionWatch />

@@ -1,6 +1,6 @@
 export { Photo } from './components/Photo';
 export { PhotoField } from './components/PhotoField';
-export { PhotoKeeper } from './components/PhotoKeeper';
+export { PhotoMaintenance } from './components/PhotoMaintenance';
 export { PhotoViewer } from './components/PhotoViewer';
 export { PickerNotice } from './components/PickerNotice';
 export { UploadLock } from './components/UploadLock';

@@ -19,6 +19,8 @@ export type PhotoShelf = {
   findCached: (cacheKey: string) => Promise<string | null>;
   /** Fetches a photo to a file that the system may clear, and resolves to its address. */
   download: (key: string, url: string, headers: Record<string, string>) => Promise<string>;
+  /** Removes downloaded and cached photos. Local copies stay, as they may not be uploaded yet. */
+  clearCaches: () => Promise<void>;
   /** Removes every photo that the app has copied or cached. */
   erase: () => Promise<void>;
 };
@@ -35,6 +37,15 @@ function listCopies(): Record<string, string> {
 }
 
 const copyOf = (key: string): File => new File(listCopies()[key]!);
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+async function clearCaches(): Promise<void> {
+  deleteDirectory(downloads());
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
 
 export const phonePhotoShelf: PhotoShelf = {
   askForLibrary: async () => (await requestMediaLibraryPermissionsAsync()).granted,
@@ -60,7 +71,9 @@ export const phonePhotoShelf: PhotoShelf = {
     copy.delete();
   },
   async formPart(key) {
-    const { uri, name, type } = copyOf(key);
+    const { uri, name, extension } = copyOf(key);
+    // Android rejects a file part that has no content type, and `File.type` can be empty.
+    const type = extension === '.png' ? 'image/png' : 'image/jpeg';
     return { uri, name, type } as unknown as Blob;
   },
   async findCached(cacheKey) {
@@ -72,9 +85,10 @@ export const phonePhotoShelf: PhotoShelf = {
     const file = new File(downloads(), `${key}.jpg`);
     return (await File.downloadFileAsync(url, file, { headers, idempotent: true })).uri;
   },
+  clearCaches,
   async erase() {
-    const caches = LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name));
-    for (const folder of [shelf(), downloads(), ...caches]) if (folder.exists) folder.delete();
-    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    deleteDirectory(shelf());
+    for (const name of LIBRARY_CACHES) deleteDirectory(new Directory(Paths.cache, name));
+    await clearCaches();
   },
 };
