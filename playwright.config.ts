@@ -12,5 +12,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'large-text', testDir: 'test/screenshots', use: { largeText: true } },
   ],
 });

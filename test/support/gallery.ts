@@ -13,10 +13,11 @@ export const test = base.extend({
   ],
 });
 
-/** Checks the screen with axe, and saves it under screenshots/. */
+/** Checks `page` with axe, and saves a screenshot as `name` in the project's output directory. */
 export async function capture(page, name) {
+  const directory = test.info().project.use.largeText ? 'screenshots/large-text' : 'screenshots';
   await page.mouse.move(0, 0);
   await expectAccessible(page).finally(() =>
-    page.screenshot({ path: `screenshots/${name}.png`, animations: 'disabled' }),
+    page.screenshot({ path: `${directory}/${name}.png`, animations: 'disabled' }),
   );
 }

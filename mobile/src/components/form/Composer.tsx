@@ -30,9 +30,6 @@ const COUNT_SHOWN_FROM = 0.9;
 const MOST_HEIGHT = 132;
 const INSET = space.tight + space.hair;
 
-// A phone's text area grows with its text unasked. A browser's has to be told.
-const GROWS: object = { fieldSizing: 'content' };
-
 /** The rounded bar for writing a message or a comment. It belongs in a page's footer. */
 export function Composer({
   label,
@@ -65,7 +62,7 @@ export function Composer({
           placeholderTextColor={palette.quiet}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, GROWS]}
+          style={styles.input}
         />
         <GlyphButton
           variant="filled"

@@ -4,6 +4,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Copy } from '@/components/common/Copy';
 import { Inline, Stack } from '@/components/layout/Stack';
 import { palette } from '@/constants/palette';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
@@ -11,9 +12,10 @@ export type FieldWords = { label: string; hint?: string; error?: string };
 export type Bound<Values extends FieldValues> = { control: Control<Values>; name: Path<Values> };
 
 export function Problem({ message }: { message?: string | null }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Copy role="alert" aria-live="polite" variant="quiet" color={palette.danger}>
+    <Copy role="alert" variant="quiet" color={palette.danger}>
       {message}
     </Copy>
   );

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProvided } from '@/utils/contexts';
 
 type Props = PropsWithChildren<{
@@ -40,19 +41,13 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 function Panel({ role, label, onClose, children }: Omit<Props, 'placement' | 'panel'>): ReactNode {
   const setOpenCount = useProvided(CountContext);
   const view = useRef<View>(null);
+  useAnnouncement(label);
 
   useEffect(() => {
-    // Only a browser has a focused control to go back to.
-    const opener = globalThis.document?.activeElement as HTMLElement | undefined;
     Keyboard.dismiss();
     view.current?.focus();
     setOpenCount((count) => count + 1);
-    return () => {
-      setOpenCount((count) => count - 1);
-      requestAnimationFrame(
-        () => opener && document.activeElement === document.body && opener.focus(),
-      );
-    };
+    return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
 
   return (
