@@ -1,4 +1,4 @@
-const UNBUILT = [
+const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
   'expo',
@@ -14,6 +14,7 @@ const UNBUILT = [
   'p-limit',
   'yocto-queue',
   'csv-stringify',
+  'nanoid',
 ];
 
 export default {
@@ -31,6 +32,6 @@ export default {
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   })),
 };

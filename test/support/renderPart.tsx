@@ -3,7 +3,7 @@ import '@/i18n';
 import { render } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { OverlayHost } from '@/components/modal/Overlay';
+import { ModalProvider } from '@/components/modal/Confirm';
 import { ToastProvider } from '@/components/modal/ToastProvider';
 import { createFormats, FormatsContext } from '@/hooks/useFormats';
 
@@ -16,7 +16,7 @@ export function renderPart(part) {
     <FormatsContext value={formats}>
       <PaperProvider>
         <ToastProvider>
-          <OverlayHost>{part}</OverlayHost>
+          <ModalProvider>{part}</ModalProvider>
         </ToastProvider>
       </PaperProvider>
     </FormatsContext>,

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/Copy';
 import { Glyph } from '@/components/common/Glyph';
 import { Touch } from '@/components/common/Touch';
-import { corner, glyphSize, leastHeight, space, TIGHT_TEXT_GROWTH } from '@/constants/measures';
+import { corner, glyphSize, leastHeight, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { useUnreadCount } from '@/features/messages';
 import type { TabRoutes } from '@/types/routes/core';
@@ -18,6 +18,9 @@ const GLYPHS = {
   Messages: 'chatbubbles',
   Plan: 'list',
 } as const;
+
+// The largest scale at which all five labels fit a screen 320 pt wide.
+const LABEL_MAX_FONT_SCALE = 1.15;
 
 type TabButtonProps = {
   name: keyof TabRoutes;
@@ -35,6 +38,8 @@ function TabButton({ name, active, unread, onPress }: TabButtonProps): ReactNode
       role="tab"
       aria-selected={active}
       aria-label={unread > 0 ? t('tabs.withUnread', { tab: label, count: unread }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -57,7 +62,7 @@ function TabButton({ name, active, unread, onPress }: TabButtonProps): ReactNode
         bold={active}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
       >
         {label}
       </Copy>

@@ -3,8 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FaultBoundary } from '@/components/common/FaultBoundary';
-import { ConfirmProvider } from '@/components/modal/Confirm';
-import { OverlayHost } from '@/components/modal/Overlay';
+import { ModalProvider } from '@/components/modal/Confirm';
 import { ToastProvider } from '@/components/modal/ToastProvider';
 import { palette } from '@/constants/palette';
 
@@ -17,9 +16,7 @@ export function Surfaces({ notice, children }: PropsWithChildren<{ notice?: stri
     <ToastProvider first={notice}>
       <FaultBoundary>
         <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
-          <OverlayHost>
-            <ConfirmProvider>{children}</ConfirmProvider>
-          </OverlayHost>
+          <ModalProvider>{children}</ModalProvider>
         </NavigationContainer>
       </FaultBoundary>
     </ToastProvider>

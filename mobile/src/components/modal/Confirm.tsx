@@ -9,22 +9,22 @@ import { corner, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { useProvided } from '@/utils/contexts';
 
-import { Overlay } from './Overlay';
+import { Overlay, OverlayHost } from './Overlay';
 
-type Question = {
+type ConfirmOptions = {
   title: string;
   body: string;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
 };
-type Asked = Question & { answer: (confirmed: boolean) => void };
-type Ask = (question: Question) => Promise<boolean>;
+type ConfirmDialogProps = ConfirmOptions & { onResult: (confirmed: boolean) => void };
+type ShowConfirm = (options: ConfirmOptions) => Promise<boolean>;
 
-const ConfirmContext = createContext<Ask | null>(null);
+const ConfirmContext = createContext<ShowConfirm | null>(null);
 
-/** Asks in a dialog, and resolves to whether the member agreed. */
-export function useConfirm(): Ask {
+/** Returns a function that shows a dialog, and resolves to whether the member confirmed. */
+export function useConfirm(): ShowConfirm {
   return useProvided(ConfirmContext);
 }
 
@@ -34,15 +34,15 @@ function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive,
-  answer,
-}: Asked): ReactNode {
+  onResult,
+}: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * 0.8;
   return (
     <Overlay
       role="alertdialog"
       label={title}
-      onClose={() => answer(false)}
+      onClose={() => onResult(false)}
       placement={styles.placement}
       panel={styles.panel}
     >
@@ -50,31 +50,32 @@ function ConfirmDialog({
         <Copy variant="title" role="heading">
           {title}
         </Copy>
-        <Copy style={styles.words}>{body}</Copy>
+        <Copy style={styles.message}>{body}</Copy>
         <ActionButton
           label={confirmLabel}
           variant={destructive ? 'danger' : 'primary'}
-          onPress={() => answer(true)}
+          onPress={() => onResult(true)}
         />
         <ActionButton
           label={cancelLabel ?? t('common.cancel')}
           variant="outline"
-          onPress={() => answer(false)}
+          onPress={() => onResult(false)}
         />
       </ScrollView>
     </Overlay>
   );
 }
 
-export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
-  const [asked, setAsked] = useState<Asked | null>(null);
-  const ask = useCallback<Ask>(
-    (question) =>
+/** Renders the `OverlayHost` inside its context, so that `useConfirm` also works inside a sheet. */
+export function ModalProvider({ children }: PropsWithChildren): ReactNode {
+  const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
+  const showConfirm = useCallback<ShowConfirm>(
+    (options) =>
       new Promise((resolve) => {
-        setAsked({
-          ...question,
-          answer(confirmed) {
-            setAsked(null);
+        setDialogProps({
+          ...options,
+          onResult(confirmed) {
+            setDialogProps(null);
             resolve(confirmed);
           },
         });
@@ -83,9 +84,11 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   );
 
   return (
-    <ConfirmContext value={ask}>
-      {children}
-      {asked && <ConfirmDialog {...asked} />}
+    <ConfirmContext value={showConfirm}>
+      <OverlayHost>
+        {children}
+        {dialogProps && <ConfirmDialog {...dialogProps} />}
+      </OverlayHost>
     </ConfirmContext>
   );
 }
@@ -94,5 +97,5 @@ const styles = StyleSheet.create({
   placement: { padding: space.wide },
   panel: { backgroundColor: palette.page, borderRadius: corner.sheet },
   body: { gap: space.small, padding: space.wide },
-  words: { marginBottom: space.medium },
+  message: { marginBottom: space.medium },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/layout/Page';
 import { useHomeActions } from '@/components/layout/PageHeader';
 import { TodaysAssessmentCard } from '@/features/assessments';
-import { DoubleDoseNotices, TodaysCare } from '@/features/care';
+import { DoubleDoseNotices, OtherPetsDueDoses, TodaysCare } from '@/features/care';
 import { SignReachedCard } from '@/features/decisions';
 import { RememberedToday } from '@/features/life';
 import { NoPetsYet, PetSwitch, useChosenPet } from '@/features/pets';
@@ -25,6 +25,7 @@ export function TodayScreen(): ReactNode {
       {pet ? <PetSwitch large pet={pet} onChoose={choosePet} /> : <NoPetsYet />}
       <DoubleDoseNotices />
       <DueReminders />
+      <OtherPetsDueDoses />
       {pet?.status === 'remembered' && <RememberedToday pet={pet} />}
       {pet?.status === 'living' && (
         <>
