@@ -27,11 +27,10 @@ type Props = {
   onClose: () => void;
 };
 
-type FormProps = Props & { confirmDelete: () => Promise<boolean> };
-
-function TextRecordForm({ kind, petId, record, onClose, confirmDelete }: FormProps): ReactNode {
+function TextRecordForm({ kind, petId, record, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId } = useDevice();
+  const confirm = useConfirm();
   const sync = useSync();
   const form = useCheckedForm(SCHEMAS[kind], { text: record?.text ?? '' });
   const draft = useDraft(form, `${kind}/${record?.id ?? petId}`, record?.rev);
@@ -45,7 +44,13 @@ function TextRecordForm({ kind, petId, record, onClose, confirmDelete }: FormPro
 
   async function deleteRecord(id: string): Promise<void> {
     onClose();
-    if (!(await confirmDelete())) return;
+    const isConfirmed = await confirm({
+      title: t(`jotting.${kind}.deleteTitle`),
+      body: t(`jotting.${kind}.deleteBody`),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
     const marks = kind === 'favourite' ? await sync.read('favouriteMark', { petId }) : [];
     await sync.remove(kind, { petId, id });
     draft.forget();
@@ -80,21 +85,9 @@ function TextRecordForm({ kind, petId, record, onClose, confirmDelete }: FormPro
 /** Creates, edits or deletes a `favourite` or `vetQuestion` record. */
 export function TextRecordSheet(props: Props): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { kind, onClose } = props;
-
-  function confirmDelete(): Promise<boolean> {
-    return confirm({
-      title: t(`jotting.${kind}.deleteTitle`),
-      body: t(`jotting.${kind}.deleteBody`),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-  }
-
   return (
-    <Sheet title={t(`jotting.${kind}.title`)} onClose={onClose}>
-      <TextRecordForm {...props} confirmDelete={confirmDelete} />
+    <Sheet title={t(`jotting.${props.kind}.title`)} onClose={props.onClose}>
+      <TextRecordForm {...props} />
     </Sheet>
   );
 }
