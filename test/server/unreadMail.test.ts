@@ -1,5 +1,7 @@
 import { mailUnread } from '@sunpatch/server/features/unreadMail/mailUnread';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { startBackend } from '../support/backend';
 import { startChat } from '../support/chat';
@@ -101,6 +103,28 @@ describe('the unread-message email', () => {
     await runJobAfter(1);
 
     expect(getUnreadEmails(sam)).toHaveLength(1);
+  });
+
+  test('is not retried after SMTP rejects the address with 550', async ({ onTestFinished }) => {
+    const rejection = Object.assign(new Error('Unknown mailbox'), { responseCode: 550 });
+    const onRcptTo = vi.fn((_address, _session, callback) => callback(rejection));
+    const smtp = new SMTPServer({
+      authOptional: true,
+      hideSTARTTLS: true,
+      disableReverseLookup: true,
+      onRcptTo,
+    });
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => smtp.close());
+    const instance = await backend.addInstance({
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    });
+
+    await runJobAfter(20, [instance]);
+    await runJobAfter(1, [instance]);
+
+    const attempts = onRcptTo.mock.calls.filter(([{ address }]) => address === sam.email);
+    expect(attempts).toHaveLength(1);
   });
 });
 

@@ -1,3 +1,4 @@
+import { Refusal } from '@sunpatch/rules/refusals';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import pLimit from 'p-limit';
@@ -67,13 +68,19 @@ function writeNote(settings: Settings, { id, email }: Addressee): Letter {
   };
 }
 
-async function sendNote({ db, mailer, settings }: ServerParts, to: Addressee): Promise<void> {
-  const claimed = await claim(db, to.id);
-  if (claimed.length === 0) return;
-  await mailer
-    .send(writeNote(settings, to))
-    // The mailer has logged why. The next run tries again.
-    .catch(() => db.update(messages).set({ mailedAt: null }).where(inArray(messages.id, claimed)));
+async function sendUnreadEmail(
+  { db, mailer, settings }: ServerParts,
+  recipient: Addressee,
+): Promise<void> {
+  const messageIds = await claim(db, recipient.id);
+  if (messageIds.length === 0) return;
+  try {
+    await mailer.send(writeNote(settings, recipient));
+  } catch (error) {
+    // The mailer has logged `error`. A permanently rejected address is not retried.
+    if (error instanceof Refusal && !error.isTemporary) return;
+    await db.update(messages).set({ mailedAt: null }).where(inArray(messages.id, messageIds));
+  }
 }
 
 export const mailUnread: RecurringJob = {
@@ -81,6 +88,7 @@ export const mailUnread: RecurringJob = {
   cron: '* * * * *',
   async run(parts) {
     const limit = pLimit(NOTES_AT_ONCE);
-    await Promise.all((await findOwed(parts.db)).map((to) => limit(sendNote, parts, to)));
+    const recipients = await findOwed(parts.db);
+    await Promise.all(recipients.map((recipient) => limit(sendUnreadEmail, parts, recipient)));
   },
 };
