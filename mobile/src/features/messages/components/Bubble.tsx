@@ -23,16 +23,20 @@ export function OwnBubble({
   );
 }
 
-type TheirProps = { name: string; text: string; onPress: () => void };
+type ReceivedBubbleProps = { senderName: string; text: string; onPress: () => void };
 
-export function TheirBubble({ name, text, onPress }: TheirProps): ReactNode {
+// A long press selects the text. Without an `onLongPress` handler, its release also fires `onPress`.
+function ignoreLongPress(): void {}
+
+export function ReceivedBubble({ senderName, text, onPress }: ReceivedBubbleProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touch
-      aria-label={t('messages.spokenMessage', { name, text })}
+      aria-label={t('messages.spokenMessage', { name: senderName, text })}
       accessibilityHint={t('messages.optionsHint')}
       onPress={onPress}
-      style={[styles.bubble, styles.theirs]}
+      onLongPress={ignoreLongPress}
+      style={[styles.bubble, styles.received]}
     >
       <Copy selectable>{text}</Copy>
     </Touch>
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.medium - 1,
     borderRadius: corner.card,
   },
-  theirs: {
+  received: {
     alignSelf: 'flex-start',
     backgroundColor: palette.card,
     borderBottomLeftRadius: space.tight,

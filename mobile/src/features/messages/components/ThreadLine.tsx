@@ -18,7 +18,7 @@ import { useMemberDispatch } from '@/services/store';
 import { useDayWords } from '../hooks/useDayWords';
 import type { Line } from '../hooks/useLines';
 import { editUnsent, sendUnsent } from '../services/outgoing';
-import { OwnBubble, TheirBubble } from './Bubble';
+import { OwnBubble, ReceivedBubble } from './Bubble';
 
 type Props = { line: Line; conversation: Conversation; onChoose: (messageId: string) => void };
 
@@ -67,8 +67,8 @@ export function ThreadLine({ line, conversation, onChoose }: Props): ReactNode {
       {isOwn ? (
         <OwnBubble text={body} isDelivered={delivery !== 'failed' && !hidden} />
       ) : (
-        <TheirBubble
-          name={conversation.member.displayName}
+        <ReceivedBubble
+          senderName={conversation.member.displayName}
           text={body}
           onPress={() => onChoose(id)}
         />

@@ -16,6 +16,7 @@ import { useHistory } from '../hooks/useHistory';
 import { useLines } from '../hooks/useLines';
 import type { Line } from '../hooks/useLines';
 import { useMarkRead } from '../hooks/useMarkRead';
+import { useMessageAnnouncements } from '../hooks/useMessageAnnouncements';
 import { useThreadMenus } from '../hooks/useThreadMenus';
 import { ReconnectingCallout } from './ReconnectingCallout';
 import { ThreadFooter } from './ThreadFooter';
@@ -25,15 +26,16 @@ import { ThreadTitle } from './ThreadTitle';
 export function ThreadPage({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { id, member } = conversation;
-  const list = useRef<FlashListRef<Line>>(null);
+  const listRef = useRef<FlashListRef<Line>>(null);
   const history = useHistory(id);
   const lines = useLines(id, history.messages);
   const menus = useThreadMenus(conversation, lines);
   useMarkRead(conversation, history);
+  useMessageAnnouncements(conversation);
 
-  const trouble = { error: history.error, onRetry: history.retry };
+  const errorProps = { error: history.error, onRetry: history.retry };
   const hasContent = history.messages !== undefined || lines.length > 0;
-  const menu: HeaderAction = {
+  const menuAction: HeaderAction = {
     glyph: 'ellipsis-horizontal',
     label: t('messages.menu'),
     onPress: menus.openForConversation,
@@ -43,14 +45,16 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
     <Page
       scrolls={false}
       title={<ThreadTitle member={member} />}
-      actions={member.id ? [menu] : []}
+      actions={member.id ? [menuAction] : []}
       footer={
         <>
-          {hasContent && <ConnectionCallout {...trouble} offlineMessage={t('messages.offline')} />}
+          {hasContent && (
+            <ConnectionCallout {...errorProps} offlineMessage={t('messages.offline')} />
+          )}
           {!history.error && <ReconnectingCallout />}
           <ThreadFooter
             conversation={conversation}
-            onSend={() => list.current?.scrollToEnd({ animated: false })}
+            onSend={() => listRef.current?.scrollToEnd({ animated: false })}
           />
         </>
       }
@@ -58,14 +62,14 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
       <View style={styles.thread}>
         {lines.length > 0 ? (
           <ThreadList
-            ref={list}
+            ref={listRef}
             lines={lines}
             history={history}
             conversation={conversation}
             onChoose={menus.openForMessage}
           />
         ) : (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
             {hasContent ? (
               <BlankSlate
                 glyph="chatbubble-outline"
@@ -73,7 +77,7 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
                 body={t('messages.startBody')}
               />
             ) : (
-              <NotLoaded {...trouble} />
+              <NotLoaded {...errorProps} />
             )}
           </ScrollView>
         )}
@@ -85,5 +89,5 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
 
 const styles = StyleSheet.create({
   thread: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: palette.cardBorder },
-  blank: { flexGrow: 1, padding: space.side },
+  empty: { flexGrow: 1, padding: space.side },
 });

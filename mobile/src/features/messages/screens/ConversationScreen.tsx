@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Page } from '@/components/layout/Page';
-import { NotLoaded } from '@/features/remote';
+import { isNotFound, NotLoaded } from '@/features/remote';
 import { useMemberDispatch } from '@/services/store';
 import type { StackProps } from '@/types/routes';
 import { refusalOf } from '@/utils/refusalOf';
@@ -34,11 +34,14 @@ function NotOpen({ attempt }: { attempt: Attempt }): ReactNode {
   );
 }
 
-function ById({ id }: { id: string }): ReactNode {
-  const listed = useInbox().conversations?.find((each) => each.id === id);
+function ConversationById({ id }: { id: string }): ReactNode {
+  const inboxEntry = useInbox().conversations?.find((entry) => entry.id === id);
   const query = messagesApi.useConversationQuery(id, { refetchOnMountOrArgChange: true });
-  const conversation = query.data ?? listed;
-  return conversation ? <ThreadPage conversation={conversation} /> : <NotOpen attempt={query} />;
+  const conversation = query.data ?? inboxEntry;
+
+  // `query.data` keeps its last value after a 404, which would leave erased messages on screen.
+  if (!conversation || isNotFound(query.error)) return <NotOpen attempt={query} />;
+  return <ThreadPage conversation={conversation} />;
 }
 
 type WithMemberProps = Pick<StackProps<'Conversation'>, 'navigation'> & { memberId: string };
@@ -61,7 +64,7 @@ function WithMember({ memberId, navigation }: WithMemberProps): ReactNode {
 export function ConversationScreen({ route, navigation }: StackProps<'Conversation'>): ReactNode {
   const { params } = route;
   return 'conversationId' in params ? (
-    <ById key={params.conversationId} id={params.conversationId} />
+    <ConversationById key={params.conversationId} id={params.conversationId} />
   ) : (
     <WithMember memberId={params.memberId} navigation={navigation} />
   );

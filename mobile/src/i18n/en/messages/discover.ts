@@ -15,8 +15,8 @@ export const discover = {
   previewBody:
     'This shows in Discover and on your profile. Your email, your pets and their records never do. You can turn it off in Settings.',
   optIn: 'Show me in Discover',
-  optInDetail: 'Others would see your name, bio, stage and conditions.',
-  optedInDetail: 'Others can see your name, bio, stage and conditions.',
+  optInDetail: 'Others would see your name, bio, stage and conditions',
+  optedInDetail: 'Others can see your name, bio, stage and conditions',
   optedIn: 'Others can now find you in Discover.',
 
   settings: 'Finding each other',

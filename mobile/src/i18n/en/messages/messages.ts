@@ -39,7 +39,7 @@ export const messages = {
   notice: 'New message from {{name}}',
   open: 'Open',
   notices: 'New message notices',
-  noticesDetail: 'A quiet note while you’re elsewhere in the app.',
+  noticesDetail: 'A quiet note while you’re elsewhere in the app',
   emails: 'Email me about unread messages',
-  emailsDetail: 'One email after a quarter of an hour. It never holds the message.',
+  emailsDetail: 'One email after a quarter of an hour, without the message itself',
 };
