@@ -31,7 +31,7 @@ function createTextFactory() {
   return { prefix, texts, createText };
 }
 
-function createPost(author, title, fields) {
+export function createPost(author, title, fields) {
   const post = { type: 'experience', condition: 'arthritis', title, body: title.repeat(3) };
   return requireSuccess(author.post('/posts', { ...post, ...fields }));
 }

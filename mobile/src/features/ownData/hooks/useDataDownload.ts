@@ -1,5 +1,6 @@
 import type { DownloadSize } from '@sunpatch/rules/accounts/ownData';
 import { localDay } from '@sunpatch/rules/days';
+import { Refusal } from '@sunpatch/rules/refusals';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,18 +11,24 @@ import { useMemberTools } from '@/services/session/hooks';
 import { useSync } from '@/sync';
 import { safeFileName } from '@/utils/fileName';
 
-type Standing = { received?: number; problem?: string };
+type DownloadState =
+  | { status: 'idle' }
+  | { status: 'running'; receivedBytes: number }
+  | { status: 'failed'; errorMessage: string };
 
-type DataDownload = Standing & {
+type DataDownload = {
+  state: DownloadState;
   size: DownloadSize | undefined;
-  start: () => Promise<void>;
-  stop: () => void;
+  startDownload: () => Promise<void>;
+  cancelDownload: () => void;
 };
+
+const SIZE_PATH = '/me/export/size';
 
 const { useDownloadSizeQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     downloadSize: build.query<DownloadSize, void>({
-      query: () => ({ url: '/me/export/size' }),
+      query: () => ({ url: SIZE_PATH }),
       keepUnusedDataFor: 0,
     }),
   }),
@@ -33,34 +40,35 @@ export function useDataDownload(): DataDownload {
   const { client, token } = useMemberTools();
   const sync = useSync();
   const { data: size } = useDownloadSizeQuery();
-  const [standing, setStanding] = useState<Standing>({});
-  const running = useRef<AbortController>(null);
+  const [state, setState] = useState<DownloadState>({ status: 'idle' });
+  const abortController = useRef<AbortController>(null);
 
-  // Otherwise the share sheet would open, minutes later, over another screen.
-  useEffect(() => () => running.current?.abort(), []);
+  // Aborts on unmount, so that the share sheet does not open later over another screen.
+  useEffect(() => () => abortController.current?.abort(), []);
 
-  async function start(): Promise<void> {
-    running.current = new AbortController();
-    const { signal } = running.current;
-    setStanding({ received: 0 });
-    // This sends what is waiting, and gives a reason where a failed download gives none.
-    const trouble = await sync.exchange();
+  async function startDownload(): Promise<void> {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    setState({ status: 'running', receivedBytes: 0 });
     try {
+      // Pushes the outbox first, so that the export includes pending records.
+      await sync.exchange();
+      // Preflight: the native downloader discards the body of an error response.
+      await client.get(SIZE_PATH, { signal });
       await files.shareDownload({
         name: safeFileName(`${t('common.appName')} ${localDay()}`, 'zip'),
         mimeType: 'application/zip',
         url: client.getUri({ url: '/me/export' }),
         headers: bearer(token),
         signal,
-        onProgress: (received) => setStanding({ received }),
+        onProgress: (receivedBytes) => setState({ status: 'running', receivedBytes }),
       });
-      setStanding({});
-    } catch {
-      setStanding(
-        signal.aborted ? {} : { problem: trouble?.message ?? t('ownData.downloadFailed') },
-      );
+      setState({ status: 'idle' });
+    } catch (error) {
+      const errorMessage = error instanceof Refusal ? error.message : t('ownData.downloadFailed');
+      setState(signal.aborted ? { status: 'idle' } : { status: 'failed', errorMessage });
     }
   }
 
-  return { ...standing, size, start, stop: () => running.current?.abort() };
+  return { state, size, startDownload, cancelDownload: () => abortController.current?.abort() };
 }

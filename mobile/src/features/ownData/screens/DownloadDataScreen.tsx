@@ -12,28 +12,23 @@ import { useMemberSelector } from '@/services/store';
 import { selectOutbox } from '@/sync';
 
 import { ConnectionNeeded } from '../components/ConnectionNeeded';
+import { DownloadProgress } from '../components/DownloadProgress';
 import { OpeningCard } from '../components/OpeningCard';
 import { useDataDownload } from '../hooks/useDataDownload';
-
-const inMegabytes = (bytes: number): number => Math.ceil(bytes / 1e6);
+import { toMegabytes } from '../services/toMegabytes';
 
 export function DownloadDataScreen(): ReactNode {
   const { t } = useTranslation();
-  const { size, received, problem, start, stop } = useDataDownload();
-  const unsent = useMemberSelector((state) => selectOutbox(state).length);
+  const { state, size, startDownload, cancelDownload } = useDataDownload();
+  const pendingCount = useMemberSelector((memberState) => selectOutbox(memberState).length);
 
   const footer = (
     <>
-      <Problem message={problem} />
-      {received !== undefined && (
-        <>
-          <Copy variant="small" centered>
-            {t('ownData.progress', { megabytes: inMegabytes(received) })}
-          </Copy>
-          <ActionButton variant="link" label={t('ownData.stop')} onPress={stop} />
-        </>
+      {state.status === 'failed' && <Problem message={state.errorMessage} />}
+      {state.status === 'running' && (
+        <DownloadProgress receivedBytes={state.receivedBytes} onCancel={cancelDownload} />
       )}
-      <ActionButton glyph="download-outline" label={t('ownData.start')} onPress={start} />
+      <ActionButton glyph="download-outline" label={t('ownData.start')} onPress={startDownload} />
     </>
   );
 
@@ -62,13 +57,13 @@ export function DownloadDataScreen(): ReactNode {
           title={t('ownData.photos')}
           detail={
             size
-              ? t('ownData.photoCount', { count: size.photos, megabytes: inMegabytes(size.bytes) })
+              ? t('ownData.photoCount', { count: size.photos, megabytes: toMegabytes(size.bytes) })
               : t('ownData.photosDetail')
           }
         />
       </Card>
-      {unsent > 0 && (
-        <Callout glyph="cloud-upload-outline" message={t('ownData.unsent', { count: unsent })} />
+      {pendingCount > 0 && (
+        <Callout glyph="cloud-upload-outline" message={t('ownData.unsent', { count: pendingCount })} />
       )}
       <Copy variant="small">{t('ownData.formats')}</Copy>
     </Page>

@@ -21,6 +21,7 @@ export const ownData = {
   unsent_one: 'One entry hasn’t reached your account yet, so it won’t be in the file.',
   unsent_other: '{{count}} entries haven’t reached your account yet, so they won’t be in the file.',
   start: 'Download',
+  preparing: 'Getting your copy ready.',
   progress: '{{megabytes}} MB so far. Please keep this screen open.',
   stop: 'Stop',
   downloadFailed:
