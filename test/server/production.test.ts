@@ -47,6 +47,17 @@ test('answers and refusals alike carry the secure headers', async () => {
   }
 });
 
+test.each([
+  { url: '/unsubscribe/signed-ticket', expectedRoute: '/unsubscribe/:ticket' },
+  { url: '/posts?q=kidney', expectedRoute: '/posts' },
+])('GET $url is logged as $expectedRoute', async ({ url, expectedRoute }) => {
+  await backend.visitor.get(url);
+  const entry = backend.logLines
+    .map((line) => JSON.parse(line))
+    .findLast(({ msg }) => msg === 'request');
+  expect(entry.route).toBe(expectedRoute);
+});
+
 test('only the listed origins may call from a browser', async () => {
   const listing = await backend.addInstance({ ALLOWED_ORIGINS: 'https://app.example' });
   async function allowed({ url }, origin) {
