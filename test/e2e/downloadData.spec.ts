@@ -39,7 +39,10 @@ test('Stop aborts the export request without an error message', async ({ backend
   const page = await openApp(await backend.member());
   await page.route('**/me/export', () => {});
   await openDownloadScreen(page);
-  const [request] = await Promise.all([page.waitForRequest('**/me/export'), press(page, 'Download')]);
+  const [request] = await Promise.all([
+    page.waitForRequest('**/me/export'),
+    press(page, 'Download'),
+  ]);
 
   await press(page, 'Stop');
 

@@ -78,7 +78,9 @@ test('a profile edit that failed offline is restored after a restart', async ({
 test('the operator’s email is cached for an offline restart', async ({ backend, openApp }) => {
   const page = await openApp(await backend.member());
   await press(page, 'Settings');
-  await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringMatching(/copy\/operator$/));
+  await expect
+    .poll(() => storedKeys(page))
+    .toContainEqual(expect.stringMatching(/copy\/operator$/));
   await goOffline(page);
 
   await page.reload();

@@ -63,7 +63,10 @@ export function DownloadDataScreen(): ReactNode {
         />
       </Card>
       {pendingCount > 0 && (
-        <Callout glyph="cloud-upload-outline" message={t('ownData.unsent', { count: pendingCount })} />
+        <Callout
+          glyph="cloud-upload-outline"
+          message={t('ownData.unsent', { count: pendingCount })}
+        />
       )}
       <Copy variant="small">{t('ownData.formats')}</Copy>
     </Page>
