@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
@@ -61,15 +62,18 @@ test('an address gets five codes an hour, however they arrive, and fifteen a day
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(20 * 3600);
 });
 
-test('a client gets a hundred codes an hour, whatever it claims its address to be', async () => {
-  const calls = times(102, (n) =>
+test('limits a client to 100 codes an hour, ignoring an untrusted X-Forwarded-For', async () => {
+  const limitConcurrency = pLimit(10);
+  const requestCode = (index) =>
     visitor.post(
       '/auth/code',
-      { email: `n${n}@example.com` },
-      { 'x-forwarded-for': `192.0.2.${n}` },
-    ),
-  );
-  expect((await statusesOf(calls)).filter((status) => status === 429)).toHaveLength(2);
+      { email: `n${index}@example.com` },
+      { 'x-forwarded-for': `192.0.2.${index}` },
+    );
+
+  const statuses = await statusesOf(times(102, (index) => limitConcurrency(requestCode, index)));
+
+  expect(statuses.filter((status) => status === 429)).toHaveLength(2);
 });
 
 test('a token lasts ninety days from its last use, and ends at sign-out', async () => {

@@ -12,6 +12,7 @@ export type WriteAttempt<Kind extends KindName> = {
   key: KeyOf<Kind>;
   /** Null for a delete. */
   content: ContentOf<Kind> | null;
+  updatedAt: string;
   /** Null if there is none, or it was deleted. */
   stored: RecordOf<Kind> | null;
   /** Of the pet whose stream this is. */

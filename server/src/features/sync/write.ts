@@ -8,7 +8,7 @@ import { resolveWrite } from '@sunpatch/rules/sync/resolve';
 import { assertRole, requirePet } from '../../access/streams';
 import type { Database } from '../../db/connect';
 import type { ServerParts } from '../../parts';
-import { readEpoch } from './epoch';
+import { predatesRestore } from './epoch';
 import { storageOf, streamFieldOf } from './registry';
 import { readStanding, swapRow } from './rows';
 import type { Standing } from './rows';
@@ -28,14 +28,13 @@ export function assertStampHasCome(updatedAt: string): void {
   );
 }
 
-async function authorOf(
+async function resolveAuthorId(
   db: Database,
   write: MemberWrite,
   { role }: Standing,
 ): Promise<string | null> {
   if (write.authorId === undefined || role !== 'owner') return write.memberId;
-  const { restoredAt } = await readEpoch(db);
-  return restoredAt && write.updatedAt < restoredAt ? write.authorId : write.memberId;
+  return (await predatesRestore(db, write.updatedAt)) ? write.authorId : write.memberId;
 }
 
 /** The fields that a winning write leaves, once its kind has allowed it. */
@@ -56,6 +55,7 @@ async function admit(db: Database, write: MemberWrite, standing: Standing): Prom
     role,
     key,
     content,
+    updatedAt,
     stored: live,
     passedOn,
   } as WriteAttempt<KindName>);
@@ -64,7 +64,7 @@ async function admit(db: Database, write: MemberWrite, standing: Standing): Prom
     createdAt: live?.createdAt ?? updatedAt,
     updatedAt,
     deletedAt: content ? null : updatedAt,
-    authorId: await authorOf(db, write, standing),
+    authorId: await resolveAuthorId(db, write, standing),
     writerId,
     ...content,
     ...(content && rulesOf(kind).derive?.(content, memberId)),
