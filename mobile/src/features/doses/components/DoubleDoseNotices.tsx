@@ -41,8 +41,9 @@ function DoubleDoseNotice({ pet, records, onAcknowledge }: Props): ReactNode {
       label: t('doses.showNotice'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
     };
-    toast(title, navigation.isFocused() ? undefined : openTodayAction);
-  }, [navigation, title, toast, t]);
+    const message = t('doses.doubleDoseToast', { name: pet.name });
+    toast(message, navigation.isFocused() ? undefined : openTodayAction);
+  }, [navigation, pet.name, toast, t]);
 
   return (
     <Card testID="double-dose" tone={isGivenTwice ? 'difficult' : 'cream'}>

@@ -18,35 +18,38 @@ import type { StackProps } from '@/types/routes';
 
 import { DoseList } from '../components/DoseList';
 
+// Below this width the step buttons wrap, so that a month name fits at large font sizes.
+const DAY_FIELD_MIN_WIDTH = 216;
+
 export function DoseHistoryScreen({ route }: StackProps<'DoseHistory'>): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const pet = usePet(route.params.petId);
   const { today } = useHomeClock(pet?.timeZone);
-  const [chosenDay, setDay] = useState<Day | null>(null);
+  const [selectedDay, setSelectedDay] = useState<Day | null>(null);
   if (!pet) return <PetGone />;
   const lastDay = pet.passedOn ?? today;
-  const day = chosenDay ?? shiftDay(lastDay, -1);
+  const day = selectedDay ?? shiftDay(lastDay, -1);
 
   return (
     <Page title={t('doses.history')}>
-      <Inline style={styles.pager}>
-        <Stack fill>
+      <Inline wrap style={styles.pager}>
+        <Stack style={styles.dayField}>
           <MomentBox
             mode="day"
             label={t('doses.day')}
             latest={lastDay}
             value={day}
-            onChange={setDay}
+            onChange={setSelectedDay}
           />
         </Stack>
-        <Inline style={styles.steps}>
+        <Inline style={styles.stepButtons}>
           <GlyphButton
             variant="outline"
             glyph="chevron-back"
             size={glyphSize.medium}
             label={t('doses.previousDay')}
-            onPress={() => setDay(shiftDay(day, -1))}
+            onPress={() => setSelectedDay(shiftDay(day, -1))}
           />
           <GlyphButton
             variant="outline"
@@ -54,7 +57,7 @@ export function DoseHistoryScreen({ route }: StackProps<'DoseHistory'>): ReactNo
             size={glyphSize.medium}
             label={t('doses.nextDay')}
             disabled={day >= lastDay}
-            onPress={() => setDay(shiftDay(day, 1))}
+            onPress={() => setSelectedDay(shiftDay(day, 1))}
           />
         </Inline>
       </Inline>
@@ -66,6 +69,7 @@ export function DoseHistoryScreen({ route }: StackProps<'DoseHistory'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  pager: { alignItems: 'flex-end' },
-  steps: { minHeight: leastHeight.input },
+  pager: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  dayField: { flexGrow: 1, flexBasis: DAY_FIELD_MIN_WIDTH },
+  stepButtons: { minHeight: leastHeight.input },
 });

@@ -13,6 +13,7 @@ import { Page } from '@/components/layout/Page';
 import { CutOffWarning } from '@/features/circle';
 import { PetGone, usePet } from '@/features/pets';
 import type { HeldPet } from '@/features/pets';
+import { DeliveryNotice } from '@/features/reminders';
 import { useHomeClock } from '@/hooks/useHomeClock';
 import { useMemberSelector } from '@/services/store';
 import { selectStoredMonths, useRecords } from '@/sync';
@@ -46,15 +47,18 @@ export function MedicinesScreen({ route, navigation }: StackProps<'Medicines'>):
   if (!pet) return <PetGone />;
 
   const canEdit = mayEditMedicines(pet);
-  const ended = medicines.filter(({ schedule }) => hasEnded(schedule, today));
-  const edit = (medicineId?: string): void =>
+  const endedMedicines = medicines.filter(({ schedule }) => hasEnded(schedule, today));
+  const activeMedicines = medicines.filter(({ schedule }) => !hasEnded(schedule, today));
+  const hasReminders =
+    pet.status === 'living' && activeMedicines.some(({ schedule }) => schedule.times.length > 0);
+  const openEditor = (medicineId?: string): void =>
     navigation.navigate('MedicineEditor', { petId, medicineId });
-  const cardOf = (medicine: Saved<'medicine'>): ReactNode => (
+  const renderCard = (medicine: Saved<'medicine'>): ReactNode => (
     <MedicineCard
       key={medicine.id}
       medicine={medicine}
       today={today}
-      onPress={canEdit ? () => edit(medicine.id) : undefined}
+      onPress={canEdit ? () => openEditor(medicine.id) : undefined}
     />
   );
 
@@ -62,12 +66,15 @@ export function MedicinesScreen({ route, navigation }: StackProps<'Medicines'>):
     <Page
       title={t('medicines.title')}
       footer={
-        canEdit && <ActionButton glyph="add" label={t('medicines.add')} onPress={() => edit()} />
+        canEdit && (
+          <ActionButton glyph="add" label={t('medicines.add')} onPress={() => openEditor()} />
+        )
       }
     >
       {medicines.length === 0 && <NoMedicines pet={pet} />}
       {medicines.length > 0 && (canEdit ? <CutOffWarning pet={pet} /> : <WhyClosed pet={pet} />)}
-      {medicines.filter((medicine) => !ended.includes(medicine)).map(cardOf)}
+      {hasReminders && <DeliveryNotice />}
+      {activeMedicines.map(renderCard)}
       {(medicines.length > 0 || hasDoses) && (
         <Card>
           <ListRow
@@ -83,12 +90,12 @@ export function MedicinesScreen({ route, navigation }: StackProps<'Medicines'>):
           />
         </Card>
       )}
-      {ended.length > 0 && (
+      {endedMedicines.length > 0 && (
         <Copy variant="heading" role="heading">
           {t('medicines.ended')}
         </Copy>
       )}
-      {ended.map(cardOf)}
+      {endedMedicines.map(renderCard)}
     </Page>
   );
 }

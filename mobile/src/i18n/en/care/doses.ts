@@ -37,6 +37,7 @@ export const doses = {
   givenTwiceBody: 'Every record is kept. If it was given more than once, please call your vet.',
   disagree: '{{name}}’s {{medicine}} was recorded more than once',
   disagreeBody: 'Every record is kept. It may help to check with each other.',
+  doubleDoseToast: '{{name}} has a dose recorded twice.',
   showNotice: 'Show me',
   seen: 'I’ve seen this',
 };

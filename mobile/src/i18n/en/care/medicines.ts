@@ -38,7 +38,7 @@ export const medicines = {
   nextDays: 'Next due: {{days}}',
   historyStays: 'Earlier days and recorded doses stay as they were.',
 
-  whenTitle: 'When should the new times begin?',
+  whenTitle: 'Start the new times',
   fromTomorrow: 'Tomorrow',
   fromTomorrowDetail: 'A dose is already recorded today, so today keeps its old times.',
   fromToday: 'Today',
