@@ -7,4 +7,6 @@ export type ChecklistItemContent = Pick<ChecklistItem, 'id' | 'text' | 'why'> & 
   articleId?: string;
 };
 
-export type ArticleContent = Omit<Resource, 'category' | 'order'>;
+export type ArticleContent = Pick<Resource, 'id' | 'title' | 'summary' | 'body'> & {
+  relatedId?: string;
+};

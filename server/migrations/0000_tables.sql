@@ -518,6 +518,7 @@ CREATE TABLE "resources" (
 	"title" text NOT NULL,
 	"summary" text NOT NULL,
 	"body" text NOT NULL,
+	"related_id" uuid,
 	"order" integer NOT NULL
 );
 --> statement-breakpoint

@@ -59,6 +59,11 @@ describe('GET /resources', () => {
     expect(articleIds).toEqual(expect.arrayContaining(Object.values(ARTICLE_IDS)));
   });
 
+  test('every relatedId references an existing article', () => {
+    const referencedIds = articles.map(({ relatedId }) => relatedId).filter(Boolean);
+    expect(articleIds).toEqual(expect.arrayContaining(referencedIds));
+  });
+
   test('every body has 250 to 500 words', () => {
     expect(findTitles(({ body }) => countWords(body) < 250 || countWords(body) > 500)).toEqual([]);
   });

@@ -9,6 +9,8 @@ export type Resource = {
   summary: string;
   /** Paragraphs, `## headings`, `- points`, `> asides` and `**bold**`, as Markdown writes them. */
   body: string;
+  /** The `id` of the article to suggest after this one. */
+  relatedId: string | null;
   order: number;
 };
 
@@ -20,6 +22,8 @@ export const ARTICLE_IDS = {
   whenToCall: '5a0c1d52-7b0e-4c55-9a41-0c6f1e2a7101',
   heartDisease: '9d3b6e17-42c8-4f0a-8b6d-5e1a7c940f25',
   dailyScore: 'c48f2a90-1d67-4b3e-a5c2-83e9f0d16b74',
+  yourself: 'a3f70c2b-19e8-46d4-b5a1-4d8e2c96b07e',
+  diesAtHome: 'f18b5e40-a6c7-4d93-82ef-9c04b7d1a356',
   firstFewDays: '2e71b9c4-86af-4d12-b07e-6a3d5c8f4e19',
   writingATribute: '7f95d3a8-0c24-4e6b-91fd-b2c7e4a05d83',
 } as const;

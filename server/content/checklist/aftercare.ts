@@ -20,6 +20,7 @@ export const aftercare: ChecklistItemContent[] = [
     id: 'water-cremation',
     text: 'Ask about water cremation',
     why: 'Some areas offer it. It uses no flame, and you can still have ashes.',
+    articleId: cremationAndBurial.id,
   },
   {
     id: 'burial-rules',

@@ -37,7 +37,7 @@ export const theDay: ChecklistItemContent[] = [
   },
   {
     id: 'getting-home',
-    text: 'Arrange a lift home, and a clear day',
+    text: 'Ask someone to take you home, and keep the day clear',
     why: 'You may not feel able to drive, or to do much else.',
   },
 ];

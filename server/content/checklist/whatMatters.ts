@@ -11,7 +11,7 @@ export const whatMatters: ChecklistItemContent[] = [
   {
     id: 'favourite-things',
     text: 'Name the things they love most',
-    why: 'Whether they still enjoy these can tell you more than any test.',
+    why: 'Whether they still enjoy these tells you something that no test can.',
   },
   {
     id: 'spare-them',

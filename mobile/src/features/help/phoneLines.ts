@@ -9,6 +9,9 @@ type RegionLines = {
 
 const SAMARITANS = { name: 'Samaritans', phone: '116 123' };
 
+/** A directory of crisis lines by country, for regions with no entry in `PHONE_LINES`. */
+export const CRISIS_DIRECTORY_HOST = 'findahelpline.com';
+
 export const LISTED_REGIONS = ['US', 'GB', 'IE', 'CA', 'AU'] as const;
 
 export type HelpRegion = (typeof LISTED_REGIONS)[number] | 'elsewhere';

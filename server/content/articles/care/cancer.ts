@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { noticingPain } from './noticingPain';
 
 export const cancer: ArticleContent = {
   id: 'b95a0e72-c8d4-41f6-a37b-62e9d4f108ac',
   title: 'Living with cancer',
   summary: 'Questions to ask, and staying safe during treatment.',
+  relatedId: noticingPain.id,
   body: `
 Most people hear very little after the word itself. It is fine to ring back and ask for all of it
 again. Your pet, meanwhile, has not had any news. They know only how today feels, and that is a good
@@ -33,13 +35,13 @@ hazardous to people, so follow your clinic’s instructions closely.
 
 You can still stroke them and sit with them as you always have.
 
-> **A fever during chemotherapy is urgent.** If they feel hot, are shivering or turn suddenly flat,
-> call at once, day or night. Call too for pale gums, collapse, bleeding, trouble breathing, or
-> repeated vomiting or diarrhoea.
+> **A fever during chemotherapy is urgent.** If they feel hot, are shivering or are suddenly weak
+> and listless, call at once, day or night. Call too for pale gums, collapse, bleeding, trouble
+> breathing, or repeated vomiting or diarrhoea.
 
 ## From day to day
 
-Watch appetite, sleep, comfort and whether they still come to find you. Mention pain or sickness
+Watch appetite, sleep, comfort and whether they still come to find you. Mention pain or nausea
 early, when they are easiest to ease.
 
 Any length of time you have been given is an estimate drawn from many animals. Yours may have more,

@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { yourself } from './yourself';
 
 export const comfortableHome: ArticleContent = {
   id: 'e6047b3d-95f1-4a8c-b2d9-1c58a7e3f460',
   title: 'A comfortable home, and arthritis',
   summary: 'Small changes that give a stiff old body its day back.',
+  relatedId: yourself.id,
   body: `
 Follow your pet through one ordinary day, from bed to bowl to door and back. Notice each place where
 they slip, hesitate or have to gather themselves. Those are the places to change, and most of the

@@ -1,11 +1,13 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
 import type { ArticleContent } from '../../types';
+import { noticingPain } from './noticingPain';
 
 export const dailyScore: ArticleContent = {
   id: ARTICLE_IDS.dailyScore,
   title: 'How the daily score works',
   summary: 'What the number is for, and what it cannot tell you.',
+  relatedId: noticingPain.id,
   body: `
 Memory is a poor witness when you love someone. One bright morning can wipe out a hard week, and
 one bad night can make everything look hopeless. A short daily record gives you something steadier.

@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { yourself } from './yourself';
 
 export const dementia: ArticleContent = {
   id: '6b1d47e9-f0a3-4c85-bd26-38c5e9a0714f',
   title: 'Living with dementia',
   summary: 'When they seem lost at home, and the nights are long.',
+  relatedId: yourself.id,
   body: `
 They wait at the hinge side of the door. They stand in a corner, or call out at three in the
 morning, or look at you for a moment as though trying to place you. Old brains can change, in

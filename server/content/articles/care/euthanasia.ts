@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { cremationAndBurial } from '../memorial/cremationAndBurial';
 
 export const euthanasia: ArticleContent = {
   id: '48a6f1d3-b72e-4905-8c9b-e15d03a7f6c8',
   title: 'What happens at euthanasia',
   summary: 'Each step in plain words, for when you want to know.',
+  relatedId: cremationAndBurial.id,
   body: `
 You don’t have to read this today. But many people find that what they had imagined was harder than
 what happens. Every vet works a little differently, so ask yours to talk you through it.

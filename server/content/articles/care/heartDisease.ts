@@ -1,11 +1,13 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
 import type { ArticleContent } from '../../types';
+import { whenToCall } from './whenToCall';
 
 export const heartDisease: ArticleContent = {
   id: ARTICLE_IDS.heartDisease,
   title: 'Living with heart disease',
   summary: 'Counting breaths while they sleep, and what else to watch.',
+  relatedId: whenToCall.id,
   body: `
 When a heart is struggling, fluid can gather in or around the lungs. Often the first sign is that
 breathing gets a little faster during sleep, before a pet seems ill at all. You can watch for that

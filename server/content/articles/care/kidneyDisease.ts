@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { whenToCall } from './whenToCall';
 
 export const kidneyDisease: ArticleContent = {
   id: '84d2f6a1-3b7c-4e09-9f58-d0a6c1b5e237',
   title: 'Living with kidney disease',
   summary: 'Water, appetite, and the days when the bowl stays full.',
+  relatedId: whenToCall.id,
   body: `
 Kidney disease tends to move slowly and unevenly, with good weeks and poor days mixed together.
 Much of the care happens at home, and most of it comes down to two bowls.
@@ -18,8 +20,8 @@ away from their food. Wet food helps, and so can a spoonful of water stirred int
 
 ## Food
 
-A pet who walks to the bowl, sniffs, licks their lips and walks away may be feeling sick. Tell your
-vet, because nausea can often be treated.
+A pet who walks to the bowl, sniffs, licks their lips and walks away may be feeling queasy. Tell
+your vet, because nausea can often be treated.
 
 - Offer small, fresh meals, and clear away what is left.
 - Warm the food slightly, so that it smells stronger.

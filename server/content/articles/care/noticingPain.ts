@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { comfortableHome } from './comfortableHome';
 
 export const noticingPain: ArticleContent = {
   id: '31c8e5f0-6a9d-47b2-8e13-f74b0a2d69c5',
   title: 'Noticing pain',
   summary: 'It is usually quiet, and it can often be eased.',
+  relatedId: comfortableHome.id,
   body: `
 We expect pain to make a noise. The long, dull kind seldom does. An animal that aches will simply
 do a little less, and then a little less again, and it looks very much like getting old.
@@ -29,8 +31,9 @@ So the most useful question is this one: what have they stopped doing?
 A purr or a wagging tail doesn’t rule pain out. Nor does a good appetite. Rabbits, guinea pigs and
 birds hide pain better still, and if one of them stops eating, call a vet the same day.
 
-> **Never give a painkiller meant for people.** Some of the most ordinary ones can kill a dog or a
-> cat. Don’t share medicine between pets, either. If it has already happened, call a vet now.
+> **Never give a painkiller from your own cupboard.** Ordinary ones, such as ibuprofen and
+> paracetamol (acetaminophen), can kill a dog or a cat. Don’t share medicine between pets, either.
+> If it has already happened, call a vet now.
 
 ## Helping your vet to see it
 

@@ -1,11 +1,13 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
 import type { ArticleContent } from '../../types';
+import { noticingPain } from './noticingPain';
 
 export const whenToCall: ArticleContent = {
   id: ARTICLE_IDS.whenToCall,
   title: 'When to call the vet at once',
   summary: 'The signs that shouldn’t wait until morning.',
+  relatedId: noticingPain.id,
   body: `
 With an old pet you get used to watching and waiting, and often that is right. The signs below are
 different. If you see one, call now, whatever the hour.
@@ -34,7 +36,7 @@ If your clinic is closed, listen to the whole message. It usually says who is on
 
 Say what you can see and when it began. Then give your pet’s age, their conditions and their
 medicines. If they have swallowed something, have the packet in your hand. Don’t give any medicine,
-or try to make them sick, unless the vet tells you to.
+or try to make them vomit, unless the vet tells you to.
 
 ## On the way
 

@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { beforeTheLoss } from '../memorial/beforeTheLoss';
 
 export const wonderingWhen: ArticleContent = {
   id: 'd27c8b05-4e96-4f31-9a0d-7b3f61c8e5a2',
   title: 'Wondering whether it is time',
   summary: 'Ways to think about a question with no exact answer.',
+  relatedId: beforeTheLoss.id,
   body: `
 People may tell you that you will just know. Some do. Many loving, attentive people never feel
 certain, before or afterwards, and it doesn’t mean that they missed a sign.

@@ -1,9 +1,13 @@
+import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
+
 import type { ArticleContent } from '../../types';
+import { beforeTheLoss } from '../memorial/beforeTheLoss';
 
 export const yourself: ArticleContent = {
-  id: 'a3f70c2b-19e8-46d4-b5a1-4d8e2c96b07e',
+  id: ARTICLE_IDS.yourself,
   title: 'Looking after yourself',
   summary: 'Caring is work, even when it is done for love.',
+  relatedId: beforeTheLoss.id,
   body: `
 You sleep with one ear open. You plan the day around tablets, and hurry back from the shops. You
 have washed the same blanket three times this week. If you were doing all this for a person, someone
@@ -35,9 +39,9 @@ you used to, before you became the nurse. They probably miss that too.
 
 And go out sometimes. Resting is part of how you keep going.
 
-> If you can’t sleep or eat, or the days have begun to feel hopeless, please tell your own doctor. If
-> you have thoughts of harming yourself, talk to someone now. **Get help now** lists lines that
-> answer day and night.
+> If you can’t sleep or eat, or the days have begun to feel hopeless, please tell your own doctor.
+> If you have thoughts of harming yourself, call a crisis line now. They answer day and night, and
+> you will find one under **Talk to someone,** below.
 
 Pet loss lines take calls before a death as well as after. You needn’t wait until things are worse.
 `,

@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { writingATribute } from './writingATribute';
 
 export const anniversaries: ArticleContent = {
   id: '26f4b8c1-e97d-4308-bc52-d4a07f1e693a',
   title: 'Anniversaries',
   summary: 'When the date comes round, and when grief comes without one.',
+  relatedId: writingATribute.id,
   body: `
 Sometimes you feel it before you know why. The light is at a certain angle, or the same flowers are
 out, and you have been low for a week before you look at the calendar.

@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { keepsakes } from './keepsakes';
 
 export const cremationAndBurial: ArticleContent = {
   id: '1c69d8f7-2e05-4ab1-97d3-50f8a4e6c2b9',
   title: 'Cremation and burial',
   summary: 'The choices, and what to ask before you make one.',
+  relatedId: keepsakes.id,
   body: `
 Some people need their pet home again. Others feel that what they loved has already gone, and want
 nothing back. What you choose, and what you spend, is no measure of how much they mattered.

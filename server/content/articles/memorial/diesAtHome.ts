@@ -1,9 +1,13 @@
+import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
+
 import type { ArticleContent } from '../../types';
+import { cremationAndBurial } from './cremationAndBurial';
 
 export const diesAtHome: ArticleContent = {
-  id: 'f18b5e40-a6c7-4d93-82ef-9c04b7d1a356',
+  id: ARTICLE_IDS.diesAtHome,
   title: 'If your pet dies at home',
   summary: 'What to do, one step at a time.',
+  relatedId: cremationAndBurial.id,
   body: `
 If this has just happened, we are so sorry.
 

@@ -1,11 +1,13 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
 import type { ArticleContent } from '../../types';
+import { guilt } from './guilt';
 
 export const firstFewDays: ArticleContent = {
   id: ARTICLE_IDS.firstFewDays,
   title: 'The first few days',
   summary: 'When the house is too quiet.',
+  relatedId: guilt.id,
   body: `
 You may still be stepping over the place where they lay. You may wake in time for a tablet that
 nobody needs, or hear them in the hall. Your body learned this animal over years, and it will take
@@ -39,8 +41,8 @@ decide another time. You might leave one blanket unwashed.
 Somebody may say that it was only a pet, or ask when you will get another. You don’t owe them an
 answer. Spend your words on people who know.
 
-> If you would like a voice at the other end of the phone, **Get help now** lists people to call. If
-> you don’t feel safe, please call a crisis line now.
+> If you would like a voice at the other end of the phone, there are people to call under
+> **Talk to someone,** below. If you don’t feel safe, please call a crisis line now.
 
 ## The last day is not the whole story
 

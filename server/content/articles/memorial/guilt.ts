@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { writingATribute } from './writingATribute';
 
 export const guilt: ArticleContent = {
   id: '93e4a7b6-d150-482f-ac68-2f7b9e3c05d1',
   title: 'Guilt and second-guessing',
   summary: 'Too soon, too late, and all the if-onlys.',
+  relatedId: writingATribute.id,
   body: `
 I waited too long. I gave up too soon. I should have noticed, should have asked, should have been
 there. Many people believe several of these at once, even the ones that contradict each other.

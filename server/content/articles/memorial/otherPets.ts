@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { firstFewDays } from './firstFewDays';
 
 export const otherPets: ArticleContent = {
   id: '7a85e2d9-c31b-40f7-9e64-b8f2a5c7d013',
   title: 'Your other pets',
   summary: 'How they may take it, and what steadies them.',
+  relatedId: firstFewDays.id,
   body: `
 We can’t know what an animal understands about death. They certainly know that someone is missing,
 that the days have changed shape, and that you are sad.
@@ -27,7 +29,7 @@ works. It may do the same for you.
 to you.
 
 **Leave the old bedding for a while,** so that the scent fades by itself. If the illness was
-catching, or was treated with chemotherapy, ask your vet first.
+infectious, or was treated with chemotherapy, ask your vet first.
 
 **Build up time alone slowly.** A pet who always had a companion may never have been alone before.
 Start with a few minutes.

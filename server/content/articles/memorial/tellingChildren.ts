@@ -1,9 +1,11 @@
 import type { ArticleContent } from '../../types';
+import { keepsakes } from './keepsakes';
 
 export const tellingChildren: ArticleContent = {
   id: 'cb2f9146-70d8-4e5c-83a7-1e9a6d4b2f05',
   title: 'Telling children',
   summary: 'Honest, simple words, and room for questions.',
+  relatedId: keepsakes.id,
   body: `
 This may be the first death a child has known, and you can’t make it painless. What you can do is
 show them that it may be talked about, and that nobody has to be sad alone.
@@ -20,8 +22,9 @@ wondering what they did. “Died” is harder to say, and easier to understand.
 > her body has stopped working, and she can’t come back. Nothing hurts her now. It wasn’t anybody’s
 > fault.”
 
-For euthanasia, you might add that the vet gave a special medicine, only for animals, which helped
-her die gently. Share your family’s beliefs if you have them. “I don’t know” is a good answer too.
+For euthanasia, you might add that the vet gave a special medicine which helped her die gently, and
+that it is nothing like the medicine children take. Share your family’s beliefs if you have them. “I
+don’t know” is a good answer too.
 
 ## At different ages
 

@@ -1,11 +1,13 @@
 import { ARTICLE_IDS } from '@sunpatch/rules/plan/resources';
 
 import type { ArticleContent } from '../../types';
+import { keepsakes } from './keepsakes';
 
 export const writingATribute: ArticleContent = {
   id: ARTICLE_IDS.writingATribute,
   title: 'Writing a tribute',
   summary: 'You don’t need to be a writer. You only need to have known them.',
+  relatedId: keepsakes.id,
   body: `
 It is tempting to begin with the largest thing: that they were the best dog, or that there will
 never be another cat like her. It is true, and then it is hard to know what comes next.

@@ -81,6 +81,7 @@ export const resources = pgTable('resources', {
   title: text().notNull(),
   summary: text().notNull(),
   body: text().notNull(),
+  relatedId: uuid(),
   order: integer().notNull(),
 });
 

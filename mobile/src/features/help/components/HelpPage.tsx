@@ -8,18 +8,17 @@ import { Segments } from '@/components/common/Segments';
 import { Page } from '@/components/layout/Page';
 import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import { useFormats } from '@/hooks/useFormats';
+import type { HelpTopic } from '@/types/routes/plan';
 
 import { helpRegionOf, LISTED_REGIONS, PHONE_LINES } from '../phoneLines';
 import type { HelpRegion } from '../phoneLines';
 import { SupportLines } from './SupportLines';
 import { UrgentSigns } from './UrgentSigns';
 
-const TOPICS = ['pet', 'grief'] as const;
-
-type Topic = (typeof TOPICS)[number];
+const TOPICS: HelpTopic[] = ['pet', 'grief'];
 
 type Props = PropsWithChildren<{
-  initialTopic?: Topic;
+  initialTopic?: HelpTopic;
   /** Defaults to the device's region when undefined. */
   selectedRegion: HelpRegion | undefined;
   onSelectRegion: (region: HelpRegion) => void;
@@ -36,7 +35,7 @@ export function HelpPage({
   const formats = useFormats();
   const [isRegionSheetOpen, setRegionSheetOpen] = useState(false);
   const region = selectedRegion ?? helpRegionOf(formats.region);
-  const [topic, setTopic] = useState<Topic>(initialTopic);
+  const [topic, setTopic] = useState<HelpTopic>(initialTopic);
 
   return (
     <Page title={t('common.getHelp')}>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
+import { ListRow } from '@/components/common/ListRow';
 
-import { PHONE_LINES } from '../phoneLines';
+import { CRISIS_DIRECTORY_HOST, PHONE_LINES } from '../phoneLines';
 import type { HelpRegion } from '../phoneLines';
 import { CallRow } from './CallRow';
 
@@ -33,7 +35,16 @@ export function SupportLines({ region }: { region: HelpRegion }): ReactNode {
             <Copy variant="quiet">{t('help.emergency', { phone: lines.emergency })}</Copy>
           </>
         ) : (
-          <Copy selectable>{t('help.noCrisisLine')}</Copy>
+          <>
+            <ListRow
+              role="link"
+              glyph="open-outline"
+              title={t('help.findCrisisLine')}
+              detail={CRISIS_DIRECTORY_HOST}
+              onPress={() => Linking.openURL(`https://${CRISIS_DIRECTORY_HOST}`)}
+            />
+            <Copy variant="quiet">{t('help.localEmergency')}</Copy>
+          </>
         )}
       </Card>
     </>

@@ -11,17 +11,22 @@ import { HelpPage } from '../components/HelpPage';
 import { VetCallRows } from '../components/VetCallRows';
 import type { HelpRegion } from '../phoneLines';
 
+const isLiving = (pet: HeldPet): boolean => pet.status === 'living';
+
 const hasNumbers = (pet: HeldPet): boolean => Boolean(pet.vetPhone || pet.outOfHoursPhone);
 
 const haveSameNumbers = (a: HeldPet, b: HeldPet): boolean =>
   a.vetPhone === b.vetPhone && a.outOfHoursPhone === b.outOfHoursPhone;
 
-/** Returns `selectedPet` if living (else the first living pet), then others with distinct numbers. */
+/**
+ * Returns one living pet (`selectedPet` if possible), then each other pet with distinct numbers.
+ * A remembered pet is included only while selected, since aftercare starts with a call to its vet.
+ */
 function getListedPets(pets: HeldPet[], selectedPet: HeldPet | undefined): HeldPet[] {
-  const livingPets = pets.filter(({ status }) => status === 'living');
-  const firstPet = selectedPet?.status === 'living' ? selectedPet : livingPets[0];
+  const firstPet = selectedPet && isLiving(selectedPet) ? selectedPet : pets.find(isLiving);
   const listedPets = firstPet ? [firstPet] : [];
-  for (const pet of livingPets.filter(hasNumbers)) {
+  const candidates = pets.filter((pet) => isLiving(pet) || pet === selectedPet);
+  for (const pet of candidates.filter(hasNumbers)) {
     if (!listedPets.some((listedPet) => haveSameNumbers(listedPet, pet))) listedPets.push(pet);
   }
   return listedPets;
@@ -31,8 +36,8 @@ export function HelpScreen({ route, navigation }: StackProps<'Help'>): ReactNode
   const { t } = useTranslation();
   const [region, setRegion] = useKept<HelpRegion>('helpRegion');
   const [selectedPet] = useChosenPet();
-  const pets = getListedPets(usePets(), selectedPet);
-  const areAllPetsRemembered = selectedPet !== undefined && pets.length === 0;
+  const pets = usePets();
+  const areAllPetsRemembered = pets.length > 0 && !pets.some(isLiving);
 
   const buildEditAction = ({ id: petId, name }: HeldPet) => ({
     label: t('common.edit'),
@@ -42,11 +47,11 @@ export function HelpScreen({ route, navigation }: StackProps<'Help'>): ReactNode
 
   return (
     <HelpPage
-      initialTopic={areAllPetsRemembered ? 'grief' : route.params?.topic}
+      initialTopic={route.params?.topic ?? (areAllPetsRemembered ? 'grief' : 'pet')}
       selectedRegion={region}
       onSelectRegion={setRegion}
     >
-      {pets.map((pet) => (
+      {getListedPets(pets, selectedPet).map((pet) => (
         <Card
           key={pet.id}
           tone="blue"

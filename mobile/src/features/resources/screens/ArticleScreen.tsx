@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankSlate } from '@/components/common/BlankSlate';
-import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
-import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { Page } from '@/components/layout/Page';
 import { Inline, Stack } from '@/components/layout/Stack';
@@ -16,13 +14,13 @@ import type { StackProps } from '@/types/routes';
 
 import { CATEGORY_LOOKS } from '../categoryLooks';
 import { ArticleBody } from '../components/ArticleBody';
-import { ArticleRow } from '../components/ArticleRow';
+import { ArticleLinks } from '../components/ArticleLinks';
 import { useArticles } from '../hooks/useArticles';
 
-export function ArticleScreen({ route, navigation }: StackProps<'Article'>): ReactNode {
+export function ArticleScreen({ route }: StackProps<'Article'>): ReactNode {
   const { t } = useTranslation();
   const articles = useArticles();
-  const pin = usePinAction('resource', route.params.id);
+  const pinAction = usePinAction('resource', route.params.id);
   const article = articles?.find(({ id }) => id === route.params.id);
 
   if (!articles || !article) {
@@ -37,11 +35,9 @@ export function ArticleScreen({ route, navigation }: StackProps<'Article'>): Rea
     );
   }
 
-  const { category, title, summary, body, order } = article;
-  const isCare = category === 'care';
-  const next = articles.find((each) => each.category === category && each.order > order);
+  const { category, title, summary, body } = article;
   return (
-    <Page title={t('plan.sections.resources')} actions={[pin]}>
+    <Page title={t('plan.sections.resources')} actions={[pinAction]}>
       <Stack>
         <Copy variant="display" role="heading" maxFontSizeMultiplier={1.5}>
           {title}
@@ -54,7 +50,7 @@ export function ArticleScreen({ route, navigation }: StackProps<'Article'>): Rea
             glyph="time-outline"
             label={t('resources.readingTime', { count: readingMinutes(body) })}
           />
-          {isCare && (
+          {category === 'care' && (
             <Tag
               tone="blue"
               glyph="information-circle-outline"
@@ -64,15 +60,7 @@ export function ArticleScreen({ route, navigation }: StackProps<'Article'>): Rea
         </Inline>
       </Stack>
       <ArticleBody body={body} tone={CATEGORY_LOOKS[category].tone} />
-      <Card title={t('resources.more')}>
-        {next && <ArticleRow id={next.id} />}
-        <ListRow
-          glyph="call-outline"
-          title={t(isCare ? 'common.getHelp' : 'resources.talk')}
-          detail={t(`resources.helpDetail.${category}`)}
-          onPress={() => navigation.navigate('Help', isCare ? undefined : { topic: 'grief' })}
-        />
-      </Card>
+      <ArticleLinks article={article} />
     </Page>
   );
 }

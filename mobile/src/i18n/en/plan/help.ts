@@ -39,8 +39,8 @@ export const help = {
     'Grief can be more than one person can carry. If you’re thinking of harming yourself, please talk to someone now.',
   anyHour: 'day and night',
   emergency: 'If you’re in danger right now, call {{phone}}.',
-  noCrisisLine:
-    'Call your local emergency number, or find a crisis line for your country at findahelpline.com.',
+  localEmergency: 'If you’re in danger right now, call your local emergency number.',
+  findCrisisLine: 'Find a crisis line in your country',
   changeRegion: 'Show numbers for another country',
   chooseRegion: 'Where are you?',
   regions: {

@@ -15,7 +15,7 @@ export const resources = {
   readingTime: '{{count}} minute read',
   more: 'If it would help',
   talk: 'Talk to someone',
-  helpDetail: { care: 'Urgent signs, and who to call', memorial: 'Pet loss support lines' },
+  helpDetail: { pet: 'Urgent signs, and who to call', grief: 'Pet loss and crisis lines' },
 };
 
 export const pins = {
