@@ -3,7 +3,7 @@ import { withNotifications } from '../support/notifications';
 import { addTask, inHours, openPlan, row } from '../support/plan';
 import { button, checkbox, field, goOffline, heading, press, shown, tab } from '../support/screen';
 
-test('the checklist', async ({ openApp, samples }) => {
+test('checklist screens', async ({ openApp, samples }) => {
   const page = await openApp(samples.sam);
   await row(page, 'When to call the vet').scrollIntoViewIfNeeded();
   await capture(page, 'today-plan');
@@ -43,7 +43,7 @@ test('articles and help', async ({ openApp, samples }) => {
   await capture(page, 'help');
 });
 
-test('help before signing in', async ({ openApp }) => {
+test('signed-out help screens', async ({ openApp }) => {
   const page = await openApp(null, { locale: 'de-DE' });
   await press(page, 'Get help now');
   await tab(page, 'For you').click();
