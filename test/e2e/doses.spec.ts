@@ -58,6 +58,32 @@ test('Undo reopens a dose for another outcome', async ({ backend, openApp }) => 
   await expect.poll(() => pullRecords(owner, 'dose')).toMatchObject([{ outcome: 'refused' }]);
 });
 
+test('the time of a recorded dose can be corrected', async ({ backend, openApp }) => {
+  const { owner, pet, today, browserOptions } = await createMedicineFixture(backend);
+  const page = await openApp(owner, browserOptions);
+  await press(page, `Mark given: ${MORNING_DOSE}`);
+
+  await page.getByRole('button', { name: `Edit: ${MORNING_DOSE}` }).click();
+  await pickMoment(page, 'Time', '08:10');
+  await press(page, 'Save');
+
+  await expect
+    .poll(() => pullRecords(owner, 'dose'))
+    .toMatchObject([{ at: toIsoInstant(pet, today, '08:10') }]);
+});
+
+test('an as-needed dose is recorded with a null dueTime', async ({ backend, openApp }) => {
+  const { owner, pet, browserOptions } = await createPetFixture(backend);
+  await addMedicine(owner, pet, { repeat: 'as_needed', times: [] });
+  const page = await openApp(owner, browserOptions);
+
+  await press(page, 'Record a dose: Tablet');
+
+  await expect
+    .poll(() => pullRecords(owner, 'dose'))
+    .toMatchObject([{ outcome: 'given', dueTime: null }]);
+});
+
 test('a dose entered in the history is recorded at its due time', async ({ backend, openApp }) => {
   const { owner, pet, today, browserOptions } = await createMedicineFixture(backend);
   const page = await openApp(owner, browserOptions);

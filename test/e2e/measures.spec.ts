@@ -1,7 +1,7 @@
 import { createPetFixture, pullRecords } from '../support/care';
 import { putRecord } from '../support/careRequests';
 import { expect, test } from '../support/fixtures';
-import { field, press, radio, shown, tab } from '../support/screen';
+import { dialog, field, pickMoment, press, radio, shown, tab } from '../support/screen';
 
 test('a weight typed with a decimal comma is saved as a number', async ({ backend, openApp }) => {
   const { owner, browserOptions } = await createPetFixture(backend);
@@ -13,6 +13,23 @@ test('a weight typed with a decimal comma is saved as a number', async ({ backen
   await press(page, 'Save');
 
   await expect.poll(() => pullRecords(owner, 'weight')).toMatchObject([{ value: 4.2, unit: 'kg' }]);
+});
+
+test('editing a weight’s day moves the entry instead of copying it', async ({
+  backend,
+  openApp,
+}) => {
+  const { owner, pet, browserOptions } = await createPetFixture(backend);
+  await putRecord(owner, pet, 'weight');
+  const page = await openApp(owner, browserOptions);
+  await press(page, 'Measures');
+
+  await page.getByRole('button', { name: /^Options for/ }).click();
+  await press(dialog(page), 'Edit');
+  await pickMoment(page, 'Day', '2025-12-20');
+  await press(page, 'Save');
+
+  await expect.poll(() => pullRecords(owner, 'weight')).toMatchObject([{ day: '2025-12-20' }]);
 });
 
 test('the breath timer saves twice the 30-second tap count', async ({ backend, openApp }) => {
