@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { corner, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
@@ -22,6 +22,16 @@ export type ListRowProps = Partial<Omit<TouchProps, 'children'>> & {
   destructive?: boolean;
 };
 
+const ICON_MIN_WINDOW_WIDTH = 340;
+const ICON_MAX_FONT_SCALE = 1.5;
+
+/** Omitted on a narrow screen or at a large font scale, where the title needs the width. */
+function RowIcon({ glyph, destructive }: { glyph: GlyphName; destructive?: boolean }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  if (width < ICON_MIN_WINDOW_WIDTH || fontScale > ICON_MAX_FONT_SCALE) return null;
+  return <Disc glyph={glyph} tone={destructive ? 'difficult' : 'cream'} />;
+}
+
 export function ListRow({
   title,
   detail,
@@ -35,8 +45,8 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const content = (
     <>
-      {glyph ? <Disc glyph={glyph} tone={destructive ? 'difficult' : 'cream'} /> : leading}
-      <View style={styles.words}>
+      {glyph ? <RowIcon glyph={glyph} destructive={destructive} /> : leading}
+      <View style={styles.text}>
         <Copy variant="strong" color={destructive ? palette.danger : undefined}>
           {title}
         </Copy>
@@ -66,5 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
     borderRadius: corner.tick,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });
