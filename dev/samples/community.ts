@@ -1,6 +1,7 @@
 import { findOrCreateMember } from '@sunpatch/server/features/accounts/members';
 import { profiles } from '@sunpatch/server/features/accounts/tables';
 import { comments, posts, reactions } from '@sunpatch/server/features/community/tables';
+import { claimPhotos } from '@sunpatch/server/features/photos/claim';
 import type { Queries } from '@sunpatch/server/db/connect';
 import type { ServerParts } from '@sunpatch/server/parts';
 import { eq } from 'drizzle-orm';
@@ -8,6 +9,7 @@ import { eq } from 'drizzle-orm';
 import type { Cast } from './cast';
 import { SAMPLE_POSTS, UNKIND_COMMENT } from './communityPosts';
 import type { SamplePost, Writer } from './communityPosts';
+import { uploadSampleImage } from './images';
 
 const ago = (hours: number): string =>
   new Date(Date.now() - (hours + 0.1) * 3_600_000).toISOString();
@@ -37,11 +39,21 @@ async function addPost(
   }
 }
 
+async function attachMemorialPhotos(db: Queries, { sam, tom }: Cast): Promise<void> {
+  const photoKeys = [
+    await uploadSampleImage(tom, { pet: 'bruno', scene: 'autumn' }),
+    await uploadSampleImage(tom, { pet: 'bruno', scene: 'seaside' }),
+  ];
+  await claimPhotos(db, tom.id, photoKeys, 'photoKeys');
+  const postId = sam.idFor(SAMPLE_POSTS.bruno.title);
+  await db.update(posts).set({ photoKeys }).where(eq(posts.id, postId));
+}
+
 export async function seedCommunity(cast: Cast, { db }: ServerParts): Promise<void> {
   const { sam, marta, tom } = cast;
   const priya = await findOrCreateMember(db, 'priya@example.com');
   const jo = await findOrCreateMember(db, 'jo@example.com');
-  // Priya is named along with the posts, so that one deleted in the app doesn't come back.
+  // `displayName` is set in the posts' transaction, and marks them as seeded even if since deleted.
   if (priya.displayName !== null) return;
 
   const idOf = (writer: Writer): string => ({ ...cast, priya, jo })[writer].id;
@@ -53,14 +65,21 @@ export async function seedCommunity(cast: Cast, { db }: ServerParts): Promise<vo
     await tx.update(profiles).set({ displayName: 'Jo' }).where(eq(profiles.id, jo.id));
     for (const sample of Object.values(SAMPLE_POSTS)) await addPost(tx, cast, idOf, sample);
   });
+  await attachMemorialPhotos(db, cast);
 
-  const advert = {
+  const medicineReport = {
     targetType: 'post',
     targetId: sam.idFor(SAMPLE_POSTS.leftovers.title),
     category: 'medicines',
   };
-  await marta.call('POST', '/reports', { ...advert, reason: 'Selling prescription tablets.' });
-  await tom.call('POST', '/reports', { ...advert, reason: 'These could hurt someone’s dog.' });
+  await marta.call('POST', '/reports', {
+    ...medicineReport,
+    reason: 'Selling prescription tablets.',
+  });
+  await tom.call('POST', '/reports', {
+    ...medicineReport,
+    reason: 'These could hurt someone’s dog.',
+  });
   await tom.call('POST', '/reports', {
     targetType: 'comment',
     targetId: sam.idFor(UNKIND_COMMENT),
