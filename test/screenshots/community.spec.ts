@@ -1,7 +1,14 @@
 import { SAMPLE_POSTS } from '../../dev/samples/communityPosts';
 import { startChat } from '../support/chat';
 import { report, writePost } from '../support/community';
-import { card, openQueue, reported } from '../support/communityScreens';
+import {
+  card,
+  openHub,
+  openPost,
+  openQueue,
+  reported,
+  scrollUntilVisible,
+} from '../support/communityScreens';
 import { capture, test } from '../support/gallery';
 import { choosePhotos, drawPhoto } from '../support/photos';
 import {
@@ -16,21 +23,27 @@ import {
   tab,
 } from '../support/screen';
 
-const { warmFood, fluids } = SAMPLE_POSTS;
+const { warmFood, fluids, bruno } = SAMPLE_POSTS;
 
-test('reading the community', async ({ openApp, samples }) => {
-  const page = await openApp(samples.sam);
-  await tab(page, 'Community').click();
-  await card(page, fluids.title).waitFor();
+test('the hub and its filters', async ({ openApp, samples }) => {
+  const page = await openHub(await openApp(samples.sam));
+  await card(page, warmFood.title).waitFor();
   await capture(page, 'community');
+  await scrollUntilVisible(page, card(page, bruno.title));
+  await capture(page, 'community-memorial');
   await press(page, 'All post types, choose post type');
   await capture(page, 'community-types');
   await press(dialog(page), 'Close');
+  await radio(page, 'Diabetes').click();
+  await heading(page, 'No posts here yet').waitFor();
+  await capture(page, 'community-empty');
+});
 
-  await card(page, warmFood.title).click();
-  await shown(page, 'Trying this with Biscuit').waitFor();
+test('post detail and the screens that it opens', async ({ openApp, samples }) => {
+  const page = await openPost(await openApp(samples.sam), warmFood);
+  await heading(page, '3 comments').waitFor();
   await capture(page, 'community-post');
-  await shown(page, 'The flat plate helped').scrollIntoViewIfNeeded();
+  await scrollUntilVisible(page, shown(page, 'The flat plate helped'));
   await capture(page, 'community-comments');
   await press(page, 'Post options', 'Report');
   await radio(page, 'Someone may be in danger').click();
@@ -38,27 +51,33 @@ test('reading the community', async ({ openApp, samples }) => {
   await press(dialog(page), 'Close');
   await page.getByRole('button', { name: /^Marta/ }).click();
   await heading(page, 'Posts').waitFor();
-  await card(page, warmFood.title).waitFor();
+  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
   await capture(page, 'community-profile');
+});
 
-  await press(page, 'Back', 'Back', 'Search posts');
+test('search', async ({ openApp, samples }) => {
+  const page = await openHub(await openApp(samples.sam));
+  await press(page, 'Search posts');
   await capture(page, 'community-search-start');
   await field(page, 'Words to look for').fill('vet');
   await press(page, 'Search');
   await card(page, fluids.title).waitFor();
   await capture(page, 'community-search');
-  await press(page, 'Back');
   await radio(page, 'Diabetes').click();
-  await heading(page, 'No posts here yet').waitFor();
-  await capture(page, 'community-empty');
+  await heading(page, 'No posts have those words').waitFor();
+  await capture(page, 'community-search-empty');
+});
 
+test('unsaved content while offline', async ({ openApp, samples }) => {
+  const page = await openHub(await openApp(samples.sam));
+  await card(page, warmFood.title).waitFor();
   await goOffline(page);
   await radio(page, 'Other').click();
   await button(page, 'Try again').waitFor();
   await capture(page, 'community-not-saved');
   await radio(page, 'All').click();
-  await card(page, fluids.title).click();
-  await button(page, 'Post options').waitFor();
+  await card(page, warmFood.title).click();
+  await shown(page, 'Comments will show here').waitFor();
   await capture(page, 'community-post-offline');
 });
 
@@ -91,7 +110,7 @@ test('writing a post', async ({ openApp, samples }) => {
   await shown(page, 'Your post is deleted.').waitFor();
 });
 
-test('moderating', async ({ openApp, backend, samples }) => {
+test('the moderation queue and its effects on an author', async ({ openApp, backend, samples }) => {
   const { sam, marta: lee } = await startChat(backend, { displayName: 'Lee' });
   await sam.say('How are you holding up this week?');
   await lee.say('I don’t see the point of anything without her.');
@@ -101,26 +120,27 @@ test('moderating', async ({ openApp, backend, samples }) => {
   const page = await openQueue(await openApp(samples.moderator));
   await reported(page, 'Message from Lee').waitFor();
   await capture(page, 'moderation-queue');
-  const advert = reported(page, 'Post by Jo');
-  await press(advert, 'Hide');
-  await button(advert, 'Undo hiding').waitFor();
-  await button(advert, 'Suspend user').scrollIntoViewIfNeeded();
+  const reportCard = reported(page, 'Post by Jo');
+  await scrollUntilVisible(page, reportCard);
+  await press(reportCard, 'Hide');
+  await button(reportCard, 'Undo hiding').waitFor();
+  await button(reportCard, 'Suspend user').scrollIntoViewIfNeeded();
   await capture(page, 'moderation-hidden');
-  await press(advert, 'Suspend user');
+  await press(reportCard, 'Suspend user');
   await press(dialog(page), 'Suspend user');
-  await button(advert, 'Undo suspension').waitFor();
+  await button(reportCard, 'Undo suspension').waitFor();
   await tab(page, 'History').click();
   await button(page, 'Undo suspension').waitFor();
   await capture(page, 'moderation-history');
 
-  const jo = await openApp({ email: 'jo@example.com' });
-  await tab(jo, 'Community').click();
-  await radio(jo, 'Heart disease').click();
-  await shown(jo, 'hidden by moderators').waitFor();
-  await capture(jo, 'community-suspended');
-  await card(jo, 'Leftover').click();
-  await shown(jo, 'No comments yet').waitFor();
-  await capture(jo, 'community-post-hidden');
+  const authorPage = await openApp({ email: 'jo@example.com' });
+  await tab(authorPage, 'Community').click();
+  await radio(authorPage, 'Heart disease').click();
+  await shown(authorPage, 'hidden by moderators').waitFor();
+  await capture(authorPage, 'community-suspended');
+  await card(authorPage, 'Leftover').click();
+  await shown(authorPage, 'No comments yet').waitFor();
+  await capture(authorPage, 'community-post-hidden');
 });
 
 test('long words on a narrow phone', async ({ openApp, backend }) => {
