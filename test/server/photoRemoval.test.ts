@@ -1,5 +1,6 @@
 import { photoPath } from '@sunpatch/server/features/photos/files';
 import { registerStrayPhotos } from '@sunpatch/server/features/photos/strays';
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
@@ -154,5 +155,27 @@ describe('after a database restore, a photo that is newer than the backup', () =
   test('is deleted after 90 days without a reference', async () => {
     await runSweepAfter(backend, '91 days');
     expect(await listStoredSizes(photoKey)).toEqual([]);
+  });
+});
+
+describe('after a restore that lost a photo’s row and files', () => {
+  const BEFORE_RESTORE = '2024-01-01T12:00:00.000Z';
+  beforeAll(async () => {
+    await backend.sql(`update sync_epoch set restored_at = '2024-01-02'`);
+  });
+
+  test('a record that predates the restore is stored with its photoKey', async () => {
+    const photoKey = randomUUID();
+    expect(await owner.addPet({ photoKey, updatedAt: BEFORE_RESTORE })).toMatchObject({ photoKey });
+  });
+
+  test('the lost photo returns 404', async () => {
+    const { photoKey } = await owner.addPet({ photoKey: randomUUID(), updatedAt: BEFORE_RESTORE });
+    expect((await owner.get(`/media/${photoKey}`)).status).toBe(404);
+  });
+
+  test('a backdated record can’t attach another member’s photo', async () => {
+    const write = carer.addPet({ photoKey: pet.photoKey, updatedAt: BEFORE_RESTORE });
+    await expect(write).rejects.toThrow(/couldn’t find that photo/);
   });
 });

@@ -2,7 +2,7 @@ import { latestDayOnEarth } from '@sunpatch/rules/days';
 import type { lifeKinds } from '@sunpatch/rules/life/kinds';
 import { assertMemoryDay } from '@sunpatch/rules/life/memory';
 
-import { claimPhotoOf } from '../photos/claim';
+import { claimRecordPhoto } from '../photos/claim';
 import type { StoredKinds } from '../sync/storedKind';
 import { memories, milestones, tributes } from './tables';
 
@@ -11,9 +11,9 @@ export const storedLifeKinds: StoredKinds<keyof typeof lifeKinds> = {
     table: memories,
     async check(attempt) {
       assertMemoryDay(attempt.content?.takenOn, latestDayOnEarth());
-      await claimPhotoOf('memory', attempt);
+      await claimRecordPhoto('memory', attempt);
     },
   },
   milestone: { table: milestones },
-  tribute: { table: tributes, check: (attempt) => claimPhotoOf('tribute', attempt) },
+  tribute: { table: tributes, check: (attempt) => claimRecordPhoto('tribute', attempt) },
 };

@@ -3,7 +3,7 @@ import { assertBirthDate, assertPassingDate } from '@sunpatch/rules/pets/lifespa
 import { Refusal } from '@sunpatch/rules/refusals';
 import { eq } from 'drizzle-orm';
 
-import { claimPhotoOf } from '../photos/claim';
+import { claimRecordPhoto } from '../photos/claim';
 import type { StoredKinds } from '../sync/storedKind';
 import { passings, pets } from './tables';
 
@@ -15,7 +15,7 @@ export const storedPetKinds: StoredKinds<'pet' | 'passing'> = {
     async check(attempt) {
       const { content, passedOn } = attempt;
       assertBirthDate({ birthDate: content?.birthDate, passedOn }, latestDayOnEarth());
-      await claimPhotoOf('pet', attempt);
+      await claimRecordPhoto('pet', attempt);
     },
   },
   passing: {

@@ -6,6 +6,7 @@ import { and, inArray, sql } from 'drizzle-orm';
 
 import { mayAttachPhoto } from '../../access/photos';
 import type { Queries } from '../../db/connect';
+import { predatesRestore } from '../sync/epoch';
 import type { WriteAttempt } from '../sync/storedKind';
 import { media } from './tables';
 
@@ -29,12 +30,24 @@ export async function claimPhotos(
   throw Refusal.ofField(field, 'We couldn’t find that photo. Please choose it again.');
 }
 
-/** Whoever may edit a record may keep the photo that it already holds. */
-export async function claimPhotoOf<Kind extends PicturedKind>(
+/** Inserts a claimable row with no files, unless `key` already has a row. */
+async function insertPlaceholderRow(db: Queries, key: string): Promise<void> {
+  await db
+    .insert(media)
+    .values({ key, state: 'stray', bytes: 0, keptUntil: sql`now() + interval '10 minutes'` })
+    .onConflictDoNothing();
+}
+
+/** Claims the photo key in `content`. An unchanged key needs no claim, so any editor may keep it. */
+export async function claimRecordPhoto<Kind extends PicturedKind>(
   kind: Kind,
-  { db, memberId, content, stored }: WriteAttempt<Kind>,
+  { db, memberId, content, stored, updatedAt }: WriteAttempt<Kind>,
 ): Promise<void> {
   const field = PHOTO_FIELDS[kind];
-  const [key, held] = [content, stored].map((fields) => (fields as Fields | null)?.[field]);
-  if (typeof key === 'string' && key !== held) await claimPhotos(db, memberId, [key], field);
+  const key = (content as Fields | null)?.[field];
+  const storedKey = (stored as Fields | null)?.[field];
+  if (typeof key !== 'string' || key === storedKey) return;
+  // A restore can lose the photo of a record that a device resends. The record must still be stored.
+  if (await predatesRestore(db, updatedAt)) await insertPlaceholderRow(db, key);
+  await claimPhotos(db, memberId, [key], field);
 }
