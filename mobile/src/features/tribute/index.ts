@@ -1,2 +1,1 @@
-export { TributeActions } from './components/TributeActions';
 export { TributePage } from './components/TributePage';

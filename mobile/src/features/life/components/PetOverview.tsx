@@ -28,17 +28,17 @@ export function PetOverview({ pet }: { pet: HeldPet }): ReactNode {
         <Stack gap="tight" fill>
           <Copy variant="heading">{formatPetLine(pet)}</Copy>
           {lifespan !== '' && <Copy variant="quiet">{lifespan}</Copy>}
-          <Inline wrap gap="tight">
-            {isLiving ? (
-              pet.conditions.map((condition) => (
-                <Tag key={condition} label={t(`conditions.${condition}`)} />
-              ))
-            ) : (
-              <PetStatusTag status={pet.status} />
-            )}
-            <PendingTag of={pet} />
-          </Inline>
         </Stack>
+      </Inline>
+      <Inline wrap gap="tight">
+        {isLiving ? (
+          pet.conditions.map((condition) => (
+            <Tag key={condition} label={t(`conditions.${condition}`)} />
+          ))
+        ) : (
+          <PetStatusTag status={pet.status} />
+        )}
+        <PendingTag of={pet} />
       </Inline>
       {isLiving ? <CareShortcuts petId={pet.id} /> : <CareHistoryCard petId={pet.id} />}
     </Stack>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Segments } from '@/components/common/Segments';
@@ -10,7 +11,7 @@ import { space } from '@/constants/measures';
 import { MemoryTimeline } from '@/features/memories';
 import { DateList } from '@/features/milestones';
 import { PetGone, usePet } from '@/features/pets';
-import { TributeActions, TributePage } from '@/features/tribute';
+import { TributePage } from '@/features/tribute';
 import type { StackProps } from '@/types/routes';
 import type { PetTab } from '@/types/routes/life';
 
@@ -27,6 +28,7 @@ export function PetLifeScreen({ route, navigation }: StackProps<'PetDetail'>): R
   const { t } = useTranslation();
   const { petId } = route.params;
   const pet = usePet(petId);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   if (!pet) return <PetGone />;
 
   const tabs: readonly PetTab[] = TABS_BY_STATUS[pet.status];
@@ -37,22 +39,34 @@ export function PetLifeScreen({ route, navigation }: StackProps<'PetDetail'>): R
     onPress: () => navigation.navigate('PetEditor', { petId }),
   };
 
+  function renderFooter(): ReactNode {
+    if (tab !== 'tribute') {
+      return (
+        <ActionButton
+          glyph="add"
+          label={t(`${tab}.add`)}
+          onPress={() => navigation.navigate(EDITOR_ROUTE_BY_TAB[tab], { petId })}
+        />
+      );
+    }
+    if (!isKeyboardVisible) return null;
+    // The iOS keyboard has no dismiss key for a multiline input.
+    return (
+      <ActionButton
+        small
+        variant="outline"
+        label={t('common.done')}
+        onPress={() => Keyboard.dismiss()}
+      />
+    );
+  }
+
   return (
     <Page
       scrolls={false}
       title={pet.name}
       actions={pet.isOwn ? [editAction] : []}
-      footer={
-        tab === 'tribute' ? (
-          <TributeActions pet={pet} />
-        ) : (
-          <ActionButton
-            glyph="add"
-            label={t(`${tab}.add`)}
-            onPress={() => navigation.navigate(EDITOR_ROUTE_BY_TAB[tab], { petId })}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <View style={styles.tabs}>
         <Segments

@@ -67,6 +67,7 @@ export function DateList({ pet }: { pet: HeldPet }): ReactNode {
 
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Card } from '@/components/common/Card';
@@ -18,8 +19,12 @@ import { PetStatusTag } from '../components/PetStatusTag';
 import { usePetLine } from '../hooks/usePetLine';
 import { usePets } from '../hooks/usePets';
 
+// With less width than this, multiplied by `fontScale`, the summary wraps below the portrait.
+const MIN_SUMMARY_WIDTH = 140;
+
 export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const pets = usePets();
   const formatPetLine = usePetLine();
 
@@ -41,15 +46,20 @@ export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
       {pets.map((pet) => (
         <Card key={pet.id} onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}>
           <Inline gap="medium">
-            <PetPortrait pet={pet} size={72} />
-            <Stack gap="tight" fill>
-              <Copy variant="heading">{pet.name}</Copy>
-              <Copy variant="quiet">{formatPetLine(pet)}</Copy>
-              <Inline wrap>
-                <PetStatusTag status={pet.status} />
-                <PendingTag of={pet} />
-              </Inline>
-            </Stack>
+            <Inline gap="medium" wrap fill>
+              <PetPortrait pet={pet} size={72} />
+              <Stack
+                gap="tight"
+                style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+              >
+                <Copy variant="heading">{pet.name}</Copy>
+                <Copy variant="quiet">{formatPetLine(pet)}</Copy>
+                <Inline wrap>
+                  <PetStatusTag status={pet.status} />
+                  <PendingTag of={pet} />
+                </Inline>
+              </Stack>
+            </Inline>
             <Glyph name="chevron-forward" color={palette.quiet} />
           </Inline>
         </Card>
@@ -58,3 +68,5 @@ export function PetsScreen({ navigation }: TabProps<'Pets'>): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1 } });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Copy } from '@/components/common/Copy';
 import { Glyph } from '@/components/common/Glyph';
-import { Inline } from '@/components/layout/Stack';
+import { Inline, Stack } from '@/components/layout/Stack';
 import { glyphSize, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import type { HeldPet } from '@/features/pets';
@@ -16,12 +15,11 @@ import { selectRecord } from '@/sync';
 
 import { selectBodyDraft } from '../services/TributeWriter';
 
-/** The tribute tab's footer. While the keyboard is visible it shows only a dismiss button. */
+/** Ends the scrolling content. As a fixed footer it would cover the editor at large font scales. */
 export function TributeActions({ pet }: { pet: HeldPet }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useMemberStore();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { id: petId, name, conditions } = pet;
 
   function composeMemorialPost(): void {
@@ -39,18 +37,8 @@ export function TributeActions({ pet }: { pet: HeldPet }): ReactNode {
     });
   }
 
-  if (isKeyboardVisible) {
-    return (
-      <ActionButton
-        small
-        variant="outline"
-        label={t('common.done')}
-        onPress={() => Keyboard.dismiss()}
-      />
-    );
-  }
   return (
-    <>
+    <Stack style={styles.actions}>
       <Inline gap="tight" style={styles.privacyNote}>
         <Glyph name="lock-closed-outline" size={glyphSize.tag} color={palette.quiet} />
         <Copy variant="small">{t('tribute.privacyNote')}</Copy>
@@ -70,11 +58,12 @@ export function TributeActions({ pet }: { pet: HeldPet }): ReactNode {
           style={styles.button}
         />
       </Inline>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { marginTop: 'auto' },
   privacyNote: { justifyContent: 'center' },
   button: { paddingHorizontal: space.small },
 });

@@ -12,6 +12,7 @@ import { useMemberStore } from '@/services/store';
 import { useSync } from '@/sync';
 
 import { TributeWriter } from '../services/TributeWriter';
+import { TributeActions } from './TributeActions';
 import { TributeCover } from './TributeCover';
 import { TributeEditor } from './TributeEditor';
 
@@ -42,11 +43,18 @@ export function TributePage({ pet }: { pet: HeldPet }): ReactNode {
         </Copy>
       </Stack>
       <TributeEditor pet={pet} writer={writer} />
+      <TributeActions pet={pet} />
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.medium, paddingHorizontal: space.side, paddingTop: space.tight },
+  page: {
+    flexGrow: 1,
+    gap: space.medium,
+    paddingHorizontal: space.side,
+    paddingTop: space.tight,
+    paddingBottom: space.medium,
+  },
   header: { alignItems: 'center' },
 });
