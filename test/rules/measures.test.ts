@@ -1,4 +1,10 @@
-import { breathingSeries, ticksAround, weightSeries } from '@sunpatch/rules/care/measures';
+import {
+  breathingSeries,
+  downsamplePoints,
+  ticksAround,
+  weightSeries,
+} from '@sunpatch/rules/care/measures';
+import { shiftDay } from '@sunpatch/rules/days';
 import { readTypedNumber } from '@sunpatch/rules/input/typedNumber';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -38,6 +44,28 @@ test('breathingSeries lists every count of one day in chronological order', () =
     buildEntry('2027-03-02T03:00Z', { rate: 44 }),
   ];
   expect(breathingSeries(counts, MARCH).map(({ value }) => value)).toEqual([44, 22]);
+});
+
+describe('downsamplePoints', () => {
+  const buildPoints = (count) =>
+    Array.from({ length: count }, (_, index) => ({
+      day: shiftDay('2022-01-01', index),
+      value: 20 + (index % 5),
+    }));
+
+  test('keeps every point when there are at most two per bucket', () => {
+    expect(downsamplePoints(buildPoints(60), 30)).toEqual(buildPoints(60));
+  });
+
+  test('keeps at most two points per bucket, plus the first and last', () => {
+    expect(downsamplePoints(buildPoints(1_825), 30).length).toBeLessThanOrEqual(62);
+  });
+
+  test.each([8, 44])('keeps a single outlier of %i', (value) => {
+    const points = buildPoints(1_825);
+    points[900].value = value;
+    expect(downsamplePoints(points, 30)).toContain(points[900]);
+  });
 });
 
 describe('ticksAround, for values from 0.001 to 3000', () => {

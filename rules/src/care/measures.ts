@@ -38,6 +38,23 @@ export function breathingSeries(
     .map(({ day, rate }) => ({ day, value: rate }));
 }
 
+/**
+ * Splits `points` into at most `bucketCount` runs and keeps each run's minimum and maximum, so that
+ * no peak is lost. The first and last points are always kept.
+ */
+export function downsamplePoints(
+  points: readonly MeasurePoint[],
+  bucketCount: number,
+): MeasurePoint[] {
+  const bucketSize = Math.ceil(points.length / bucketCount);
+  const keptPoints = new Set([points[0], points.at(-1)]);
+  for (let start = 0; start < points.length; start += bucketSize) {
+    const bucket = points.slice(start, start + bucketSize).sort((a, b) => a.value - b.value);
+    keptPoints.add(bucket[0]).add(bucket.at(-1));
+  }
+  return points.filter((point) => keptPoints.has(point));
+}
+
 /** Round values for a chart's side, lowest first, that take in every one of `values`. */
 export function ticksAround(values: readonly number[]): number[] {
   const [low, high] = [Math.min(...values), Math.max(...values)];

@@ -1,4 +1,4 @@
-import { ticksAround } from '@sunpatch/rules/care/measures';
+import { downsamplePoints, ticksAround } from '@sunpatch/rules/care/measures';
 import type { MeasurePoint } from '@sunpatch/rules/care/measures';
 import { lastDays } from '@sunpatch/rules/days';
 import type { DayRange } from '@sunpatch/rules/days';
@@ -12,7 +12,10 @@ import { useFormats } from '@/hooks/useFormats';
 
 type Props = { title: string; range: DayRange; points: MeasurePoint[]; limit?: number };
 
-const LEAST_DAYS = 7;
+const MIN_RANGE_DAYS = 7;
+
+// Each point is a native SVG view, and a phone's width separates about twice this many.
+const BUCKET_COUNT = 30;
 
 export function MeasureChart({ title, range, points, limit }: Props): ReactNode {
   const { t } = useTranslation();
@@ -21,9 +24,9 @@ export function MeasureChart({ title, range, points, limit }: Props): ReactNode 
 
   const values = points.map(({ value }) => value);
   const ticks = ticksAround(limit ? [...values, limit] : values);
-  const week = lastDays(LEAST_DAYS, range.to);
+  const minimumRange = lastDays(MIN_RANGE_DAYS, range.to);
   const [from, to] = [range.from, range.to].map((day) => formats.day(day, 'medium'));
-  const between = t('measures.between', { from, to });
+  const rangeLabel = t('measures.between', { from, to });
 
   return (
     <Card tone="outline" title={title}>
@@ -31,19 +34,19 @@ export function MeasureChart({ title, range, points, limit }: Props): ReactNode 
         joinGaps
         description={t('measures.chartText', {
           title,
-          range: between,
+          range: rangeLabel,
           first: values[0],
           last: values.at(-1),
           low: Math.min(...values),
           high: Math.max(...values),
         })}
-        range={range.from < week.from ? range : week}
-        points={points}
+        range={range.from < minimumRange.from ? range : minimumRange}
+        points={downsamplePoints(points, BUCKET_COUNT)}
         ticks={ticks}
         bands={limit ? [{ from: limit, to: ticks.at(-1)!, tone: 'monitor' }] : []}
       />
       <Copy variant="small">
-        {limit ? `${between}. ${t('measures.breathing.band', { limit })}` : between}
+        {limit ? `${rangeLabel}. ${t('measures.breathing.band', { limit })}` : rangeLabel}
       </Copy>
     </Card>
   );
