@@ -24,7 +24,7 @@ const MAX_DATE_LABELS = 7;
 const MAX_FULL_SIZE_POINTS = 55;
 const MIN_POINT_SCALE = 0.45;
 
-// Coordinates are percentages, so that the plot can grow into the page's unused height.
+// Coordinates are percentages, so they are independent of the paper width and the plot height.
 function formatPercent(fraction: number): string {
   return `${(fraction * 100).toFixed(2)}%`;
 }
@@ -115,20 +115,28 @@ export function isLegendTooLong(context: PrintContext, report: VetReport): boole
   return countLegendLines(context, getLegendTexts(context, report)) > MAX_LEGEND_LINES;
 }
 
-/** The block's `height` is the chart's minimum. */
-export function renderChart(context: PrintContext, report: VetReport): Block {
+/**
+ * The plot grows from its minimum height by up to `extraHeight`. Its height is explicit, because
+ * WebKit prints an SVG in a flex item at the flex basis instead of the grown height.
+ */
+export function renderChart(context: PrintContext, report: VetReport, extraHeight: number): Block {
   const { t } = context;
   const legendTexts = isLegendTooLong(context, report)
     ? [t('report.legendOnLaterPage')]
     : getLegendTexts(context, report);
   const legendHeight = countLegendLines(context, legendTexts) * LEGEND.lineHeight;
+  const hasPoints = report.trend.entries.length > 0;
+  const plotHeight = hasPoints
+    ? Math.min(PLOT.maxHeight, PLOT.minHeight + extraHeight)
+    : PLOT.minHeight;
+  const subtitle = hasPoints ? t('report.chartSubtitle', { top: TOP_TOTAL }) : t('report.nothing');
 
   return {
-    height: HEADING_HEIGHT + PLOT.marginTop + PLOT.minHeight + PLOT.marginBottom + legendHeight,
+    height: HEADING_HEIGHT + PLOT.marginTop + plotHeight + PLOT.marginBottom + legendHeight,
     markup: html`
-      ${renderHeading(t('trends.dailyTotal'), t('report.chartSubtitle', { top: TOP_TOTAL }))}
+      ${renderHeading(t('trends.dailyTotal'), subtitle)}
       <div class="plot">
-        <svg role="img" aria-label="${t('report.chartText')}">
+        <svg role="img" aria-label="${t('report.chartText')}" style="height: ${plotHeight}pt">
           ${renderBands(context)} ${renderAxes(context, report.trend.range)}
           ${renderMedicineMarks(report)} ${renderSeries(report.trend)}
         </svg>
@@ -138,21 +146,16 @@ export function renderChart(context: PrintContext, report: VetReport): Block {
   };
 }
 
-// The flex basis is half of `minHeight`, so the plot absorbs an underestimate elsewhere on the page.
 export const chartStyles = css`
   .plot {
-    position: relative;
-    flex: 1 0 ${PLOT.minHeight / 2}pt;
-    max-height: ${PLOT.maxHeight}pt;
     margin: ${PLOT.marginTop}pt 38pt ${PLOT.marginBottom}pt 15pt;
   }
   .plot svg {
     overflow: visible;
   }
   .plot > svg {
-    position: absolute;
+    display: block;
     width: 100%;
-    height: 100%;
   }
   .plot text {
     fill: ${PRINT_COLORS.muted};

@@ -1,7 +1,7 @@
 // In points. Shared by the stylesheet and the height estimates.
 export const COLUMN_GAP = 20;
 export const STATISTICS_HEIGHT = 50;
-export const WEEKS_COLUMN_WIDTH = 260;
+export const WEEKS_COLUMN_WIDTH = 272;
 export const SHORT_DATE_WIDTH = 40;
 export const FULL_DATE_WIDTH = 80;
 export const DOSE_COUNT_WIDTH = 42;

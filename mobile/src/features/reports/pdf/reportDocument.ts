@@ -8,6 +8,7 @@ import {
   FOOTER_HEIGHT,
   getMarkup,
   HEADING_HEIGHT,
+  LINE_HEIGHT,
   renderDocumentHeader,
   renderNumberedPages,
 } from '@/features/printing';
@@ -31,14 +32,21 @@ type SplitSection = { firstPageContent: HtmlContent; usedHeight: number; overflo
 
 const DISCLAIMER_HEIGHT = 40;
 
-function renderSummary(context: PrintContext, pet: Pet, report: VetReport): Block[] {
+// Left empty on the first page, in case the device's font wraps one line more than estimated.
+const RESERVED_HEIGHT = LINE_HEIGHT;
+
+function renderSummary(
+  context: PrintContext,
+  { pet, report }: ReportInput,
+  extraChartHeight: number,
+): Block[] {
   const { t, formats } = context;
   const { from, to } = report.trend.range;
   const dates = t('weeks.range', { from: formats.day(from, 'full'), to: formats.day(to, 'full') });
   return [
     renderDocumentHeader(context, { pet, title: t('report.heading'), dates }),
     renderStatistics(context, report),
-    renderChart(context, report),
+    renderChart(context, report, extraChartHeight),
     renderWeeksAndLowDays(context, report),
     renderObservations(context, report),
   ];
@@ -68,23 +76,25 @@ function splitSection(
   };
 }
 
-export function buildReportDocument(
-  context: PrintContext,
-  { pet, report, formatSchedule }: ReportInput,
-): PdfDocument {
+export function buildReportDocument(context: PrintContext, input: ReportInput): PdfDocument {
   const { t, contentSize } = context;
-  const summary = renderSummary(context, pet, report);
+  const { pet, report, formatSchedule } = input;
   const medicineSection = buildMedicineSection(context, report, formatSchedule);
   const questionSection = buildQuestionSection(context, report);
   const hasQuestions = report.questions.length > 0;
 
-  // Medicine and question rows each get half of the free height, plus what the other leaves unused.
+  const minSummaryHeight = sumHeights(renderSummary(context, input, 0));
   const headingsHeight = (hasQuestions ? 2 : 1) * HEADING_HEIGHT;
-  const freeHeight =
-    contentSize.height - sumHeights(summary) - headingsHeight - DISCLAIMER_HEIGHT - FOOTER_HEIGHT;
+  const bottomHeight = RESERVED_HEIGHT + DISCLAIMER_HEIGHT + FOOTER_HEIGHT;
+  const freeHeight = contentSize.height - minSummaryHeight - headingsHeight - bottomHeight;
+
+  // Medicine and question rows each get half of the free height, plus what the other leaves unused.
+  // The chart takes the remainder.
   const questionsHeight = Math.max(freeHeight / 2, freeHeight - sumHeights(medicineSection.rows));
   const questions = splitSection(context, questionSection, questionsHeight);
   const medicines = splitSection(context, medicineSection, freeHeight - questions.usedHeight);
+  const remainingHeight = Math.max(0, freeHeight - questions.usedHeight - medicines.usedHeight);
+  const summary = renderSummary(context, input, remainingHeight);
 
   const firstPage = html`
     ${getMarkup(summary)} ${medicines.firstPageContent}
