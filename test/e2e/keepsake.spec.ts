@@ -54,6 +54,11 @@ test('a tribute of several pages prints every paragraph', async () => {
   expect(text.match(/ひなたが好きだった/g)).toHaveLength(PARAGRAPH_COUNT);
 });
 
+test('a long caption stays on one page with its date', async () => {
+  const { pageTexts } = await exportPdf(page, EXPORT_BUTTON);
+  expect(pageTexts).toContainEqual(expect.stringContaining(`${LONG_CAPTION} May 1, 2020`));
+});
+
 test('the progress bar counts loaded photos', async () => {
   const pendingRoutes = [];
   await page.route(FULL_SIZE_PHOTO_URL, (route) => pendingRoutes.push(route));

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { ProgressBar } from '@/components/common/ProgressBar';
 
 import { useKeepsakeExport } from '../hooks/useKeepsakeExport';
 import type { Volume } from '../types';
+import { ExportProgress } from './ExportProgress';
 import { MissingPhotosSheet } from './MissingPhotosSheet';
 
 /** The export button, replaced by a progress bar while the export runs. */
@@ -14,18 +14,16 @@ export function ExportControls({ volume }: { volume: Volume }): ReactNode {
   const { state, startExport, printVolume, cancelExport } = useKeepsakeExport();
 
   if (state.status === 'printing') {
-    return <ProgressBar label={t('keepsake.printing')} progress={1} />;
+    return <ExportProgress label={t('keepsake.printing')} progress={1} />;
   }
   if (state.status === 'loadingPhotos') {
     const { loadedCount, totalCount } = state.progress;
     return (
-      <>
-        <ProgressBar
-          label={t('keepsake.loadingPhotos', { loadedCount, totalCount })}
-          progress={loadedCount / totalCount}
-        />
-        <ActionButton variant="outline" label={t('keepsake.cancel')} onPress={cancelExport} />
-      </>
+      <ExportProgress
+        label={t('keepsake.loadingPhotos', { loadedCount, totalCount })}
+        progress={loadedCount / totalCount}
+        onCancel={cancelExport}
+      />
     );
   }
   return (

@@ -11,9 +11,10 @@ import type { Block, PrintContext } from '@/features/printing';
 
 import { isPhotoMissing } from '../services/loadPhotos';
 import type { LoadedMemory } from '../types';
-import { CAPTION_FONT, GAP, PAGE_HEADER_HEIGHT, TEXT_WIDTH } from './styles';
+import { CAPTION_FONT, CAPTION_WIDTH, GAP, PAGE_HEADER_HEIGHT } from './styles';
 
-const MIN_PHOTO_HEIGHT = 200;
+const MIN_HALF_PAGE_PHOTO_HEIGHT = 200;
+const MIN_PHOTO_HEIGHT = 120;
 const MAX_CENTERED_LINES = 3;
 
 /** Scales `photo` to fit `bounds`. It never crops, because the subject's position is unknown. */
@@ -40,11 +41,25 @@ function renderCaption({ t, formats }: PrintContext, memory: LoadedMemory, width
   };
 }
 
+/** The height available to each of `count` memories on one page. */
+function getMemoryHeight({ contentSize }: PrintContext, count: number): number {
+  return Math.floor((contentSize.height - PAGE_HEADER_HEIGHT) / count) - GAP;
+}
+
+/** Fits the photo and its caption in half a page or, if the caption is too long, in a full page. */
+function getStackedPhotoHeight(context: PrintContext, captionHeight: number): number {
+  const halfPageHeight = getMemoryHeight(context, 2);
+  const heightInHalfPage = halfPageHeight - captionHeight - GAP / 2;
+  if (heightInHalfPage >= MIN_HALF_PAGE_PHOTO_HEIGHT) return heightInHalfPage;
+  const heightInFullPage = getMemoryHeight(context, 1) - captionHeight - GAP / 2;
+  return Math.max(MIN_PHOTO_HEIGHT, Math.min(halfPageHeight, heightInFullPage));
+}
+
 /** A photo and its caption take half a page: side by side for a portrait photo, otherwise stacked. */
 function renderMemory(context: PrintContext, memory: LoadedMemory): Block {
-  const { width, height } = context.contentSize;
+  const { width } = context.contentSize;
   const { photo } = memory;
-  const halfPageHeight = Math.floor((height - PAGE_HEADER_HEIGHT) / 2) - GAP;
+  const halfPageHeight = getMemoryHeight(context, 2);
 
   if (photo && memory.caption && photo.height > photo.width) {
     const image = renderPhoto(photo, { width: width / 2, height: halfPageHeight });
@@ -57,12 +72,14 @@ function renderMemory(context: PrintContext, memory: LoadedMemory): Block {
     }
   }
 
-  const caption = renderCaption(context, memory, TEXT_WIDTH);
+  const caption = renderCaption(context, memory, CAPTION_WIDTH);
   if (!photo) {
     return { height: caption.height + 2 * GAP, markup: html`<figure>${caption.markup}</figure>` };
   }
-  const maxPhotoHeight = Math.max(MIN_PHOTO_HEIGHT, halfPageHeight - caption.height - GAP / 2);
-  const image = renderPhoto(photo, { width, height: maxPhotoHeight });
+  const image = renderPhoto(photo, {
+    width,
+    height: getStackedPhotoHeight(context, caption.height),
+  });
   return {
     height: image.height + GAP / 2 + caption.height + GAP,
     markup: html`<figure>${image.markup}${caption.markup}</figure>`,

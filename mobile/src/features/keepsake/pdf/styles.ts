@@ -5,7 +5,7 @@ import { palette, tones } from '@/constants/palette';
 // In points. Shared by the stylesheet and the height estimates.
 export const COVER_FONT_SIZE = 42;
 export const CAPTION_FONT = { size: 11.5, lineHeight: 17 };
-export const TEXT_WIDTH = 390;
+export const CAPTION_WIDTH = 450;
 export const PAGE_HEADER_HEIGHT = 24;
 export const GAP = 20;
 
@@ -68,7 +68,7 @@ export const keepsakeStyles = css`
     font-size: 20pt;
   }
   .chapter {
-    width: ${TEXT_WIDTH}pt;
+    width: 400pt;
     margin: 0 auto;
     padding-top: 84pt;
   }
@@ -106,7 +106,7 @@ export const keepsakeStyles = css`
     padding: ${GAP / 2}pt 0;
   }
   figcaption {
-    max-width: ${TEXT_WIDTH}pt;
+    max-width: ${CAPTION_WIDTH}pt;
     margin: ${GAP / 2}pt auto 0;
     text-align: center;
   }

@@ -29,6 +29,7 @@ const ITEM_SPACING = 6;
 const CARD_PADDING = 12;
 
 const MAX_USER_TEXT_LINES = 20;
+const MAX_BOLD_ANSWER_LENGTH = 300;
 
 const planStyles = css`
   h2 {
@@ -55,6 +56,9 @@ const planStyles = css`
   .answer {
     color: ${PRINT_COLORS.heading};
     font-weight: 700;
+  }
+  .answer.long {
+    font-weight: 400;
   }
   .phone-cards {
     gap: ${CARD_PADDING}pt;
@@ -90,6 +94,7 @@ function renderMarker({ t }: PrintContext, { isChecked }: PlanItem): SafeHtml {
 function renderItem(context: PrintContext, item: PlanItem): Block {
   const text = foldLines(item.text, MAX_USER_TEXT_LINES);
   const answer = item.answer && foldLines(item.answer, MAX_USER_TEXT_LINES);
+  const answerClass = clsx('answer', { long: answer && answer.length > MAX_BOLD_ANSWER_LENGTH });
   const allText = [text, answer, item.detail].filter(Boolean).join('\n');
   const textWidth = context.contentSize.width - ITEM_INDENT;
   return {
@@ -98,7 +103,7 @@ function renderItem(context: PrintContext, item: PlanItem): Block {
       ${renderMarker(context, item)}
       <div>
         <p class="${clsx({ muted: answer })}">${renderUserText(text)}</p>
-        ${answer && html`<p class="answer">${renderUserText(answer)}</p>`}
+        ${answer && html`<p class="${answerClass}">${renderUserText(answer)}</p>`}
         ${item.detail && html`<p class="muted">${item.detail}</p>`}
       </div>
     </div>`,

@@ -16,6 +16,7 @@ export const keepsake = {
   volume: 'Volume {{number}}',
   volumeLabel: 'Volume',
   export: 'Make the keepsake',
+  exportStarted: 'Making the keepsake',
   loadingPhotos: 'Gathering photos: {{loadedCount}} of {{totalCount}}',
   printing: 'Setting the pages',
   cancel: 'Stop',
