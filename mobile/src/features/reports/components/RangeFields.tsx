@@ -1,6 +1,7 @@
 import { countDays, lastDays } from '@sunpatch/rules/days';
 import type { Day, DayRange } from '@sunpatch/rules/days';
 import { findRangeProblem, MOST_REPORT_DAYS } from '@sunpatch/rules/reports/range';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,18 @@ const PRESET_DAY_COUNTS = [7, 30, 90, MOST_REPORT_DAYS];
 export function RangeFields({ range, lastDay, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const rangeError = findRangeProblem(range, today);
+  const [lastEditedField, setLastEditedField] = useState<keyof DayRange>('to');
+  const errorCode = findRangeProblem(range, today);
+  const error = errorCode
+    ? t(`report.problem.${errorCode}`, { most: MOST_REPORT_DAYS })
+    : undefined;
+
+  function updateField(field: keyof DayRange, day: Day | null): void {
+    if (!day) return;
+    setLastEditedField(field);
+    onChange({ ...range, [field]: day });
+  }
+
   return (
     <>
       <Inline wrap role="radiogroup" aria-label={t('trends.range')}>
@@ -38,17 +50,16 @@ export function RangeFields({ range, lastDay, onChange }: Props): ReactNode {
         label={t('report.from')}
         latest={today}
         value={range.from}
-        onChange={(from) => from && onChange({ ...range, from })}
+        onChange={(day) => updateField('from', day)}
+        error={lastEditedField === 'from' ? error : undefined}
       />
       <MomentBox
         mode="day"
         label={t('report.to')}
         latest={today}
         value={range.to}
-        onChange={(to) => to && onChange({ ...range, to })}
-        error={
-          rangeError ? t(`report.problem.${rangeError}`, { most: MOST_REPORT_DAYS }) : undefined
-        }
+        onChange={(day) => updateField('to', day)}
+        error={lastEditedField === 'to' ? error : undefined}
       />
     </>
   );

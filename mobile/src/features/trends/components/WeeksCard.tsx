@@ -1,6 +1,7 @@
 import type { WeekComparison } from '@sunpatch/rules/trends/weeks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
@@ -22,7 +23,8 @@ export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
     <Card testID="weeks" title={getWeeksTitle(t, weeks, today)}>
       {weeks.items.map((row) => {
         const item = t(`scoreItems.${row.item}.name`);
-        const [earlier, later] = [row.earlier.toFixed(1), row.later.toFixed(1)];
+        const earlier = row.earlier.toFixed(1);
+        const later = row.later.toFixed(1);
         return (
           <Inline
             key={item}
@@ -30,14 +32,16 @@ export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
             role="group"
             aria-label={t('weeks.spoken', { item, earlier, later })}
           >
-            <Copy fill>{item}</Copy>
-            <Copy variant="quiet" whole>
-              {earlier}
-            </Copy>
-            <Glyph name="arrow-forward" size={glyphSize.tag} color={palette.quiet} />
-            <Copy variant="strong" whole>
-              {later}
-            </Copy>
+            <Copy>{item}</Copy>
+            <Inline style={styles.averages}>
+              <Copy variant="quiet" whole>
+                {earlier}
+              </Copy>
+              <Glyph name="arrow-forward" size={glyphSize.tag} color={palette.quiet} />
+              <Copy variant="strong" whole>
+                {later}
+              </Copy>
+            </Inline>
           </Inline>
         );
       })}
@@ -45,3 +49,5 @@ export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ averages: { flexGrow: 1, justifyContent: 'flex-end' } });

@@ -24,14 +24,14 @@ export function NoteSearchScreen({ route, navigation }: StackProps<'NoteSearch'>
   const { petId } = route.params;
   const pet = usePet(petId);
   const [, choosePet] = useChosenPet();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const [inputText, setInputText] = useState('');
+  const query = useDeferredValue(inputText.trim());
   const { records, ready } = useRecords('assessment', { petId });
-  const search = useMemo(() => indexNotes(records), [records]);
-  const found = useMemo(() => search(query), [search, query]);
+  const searchNotes = useMemo(() => indexNotes(records), [records]);
+  const results = useMemo(() => searchNotes(query), [searchNotes, query]);
   if (!pet) return <PetGone />;
 
-  const lack = query ? 'noMatch' : 'none';
+  const emptyStateKey = query ? 'noMatch' : 'none';
   function openDay(day: Day): void {
     choosePet(petId);
     navigation.navigate('Calendar', { day });
@@ -45,28 +45,29 @@ export function NoteSearchScreen({ route, navigation }: StackProps<'NoteSearch'>
           placeholder={t('noteSearch.example')}
           enterKeyHint="search"
           autoCapitalize="none"
-          value={typed}
-          onChangeText={setTyped}
+          value={inputText}
+          onChangeText={setInputText}
         />
         <Copy role="status" aria-live="polite" variant="small">
-          {ready && t('noteSearch.found', { count: found.length })}
+          {ready && results.length > 0 && t('noteSearch.found', { count: results.length })}
         </Copy>
       </Stack>
       {ready ? (
         <FlashList
-          // Each search starts again at the newest note.
+          // Remounts on each query, which resets the scroll offset.
           key={query}
-          data={found}
+          data={results}
           keyExtractor={({ day }) => day}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
             <FoundNote entry={item} query={query} onPress={() => openDay(item.day)} />
           )}
           ListEmptyComponent={
             <BlankSlate
               glyph="search-outline"
-              title={t(`noteSearch.${lack}`)}
-              body={t(`noteSearch.${lack}Body`)}
+              title={t(`noteSearch.${emptyStateKey}`)}
+              body={t(`noteSearch.${emptyStateKey}Body`)}
             />
           }
         />
