@@ -5,23 +5,24 @@ import { Readable } from 'node:stream';
 
 export type ZipEntry = ZipEntryData & { source: string | Buffer | Readable };
 
-// One entry at a time, since the archive would queue all it is given, however slow the reader.
-async function fill(zip: ZipArchive, sources: AsyncIterable<ZipEntry>[]): Promise<void> {
+/** Appends one entry at a time. Archiver applies no backpressure to its queue or to a Buffer source. */
+async function appendEntries(zip: ZipArchive, sources: AsyncIterable<ZipEntry>[]): Promise<void> {
   for (const entries of sources) {
     for await (const { source, ...entry } of entries) {
       if (zip.destroyed) return;
-      if (source instanceof Readable) source.once('error', (fault) => zip.destroy(fault));
-      const written = once(zip, 'entry');
+      if (source instanceof Readable) source.once('error', (error) => zip.destroy(error));
+      const entryWritten = once(zip, 'entry');
       zip.append(source, entry);
-      await written;
+      await entryWritten;
+      while (zip.writableNeedDrain) await once(zip, 'drain');
     }
   }
   await zip.finalize();
 }
 
-/** A zip that is made as it is read. A fault destroys it, so a part never passes for the whole. */
+/** Returns a zip of the entries in `sources`. An error in a source destroys the stream. */
 export function streamZip(...sources: AsyncIterable<ZipEntry>[]): Readable {
   const zip = new ZipArchive();
-  fill(zip, sources).catch((fault: Error) => zip.destroy(fault));
+  appendEntries(zip, sources).catch((error: Error) => zip.destroy(error));
   return zip;
 }
