@@ -2,6 +2,7 @@ import { endedTokenSchema } from '@sunpatch/rules/accounts/ownData';
 import { profileChangeSchema } from '@sunpatch/rules/accounts/profile';
 import { codeAnswerSchema, codeRequestSchema } from '@sunpatch/rules/accounts/signIn';
 import type { SignedIn } from '@sunpatch/rules/accounts/signIn';
+import { Refusal } from '@sunpatch/rules/refusals';
 import { eq } from 'drizzle-orm';
 
 import { clientAddress } from '../../http/clientAddress';
@@ -63,6 +64,8 @@ export function accountRoutes(app: Routes, parts: ServerParts): void {
       .set(change)
       .where(eq(profiles.id, member.id))
       .returning();
+    // No row is returned if the account was deleted after the token was checked.
+    if (!profile) throw Refusal.notFound('your account');
     events.emit('memberChanged', member.id);
     if (change.displayName !== undefined) await renameInCircles(parts, member.id);
     return c.json(profile);
