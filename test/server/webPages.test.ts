@@ -58,6 +58,12 @@ test('a sign-in code deletes nothing, and a deletion code signs nobody in', asyn
   expect((await member.get('/me')).status).toBe(200);
 });
 
+test('the eraseWords checkbox stays checked after an invalid code', async () => {
+  const fields = { email: 'noor@example.com', code: '12', eraseWords: 'on' };
+  const { page } = await submit('/delete-account/confirm', fields);
+  expect(page).toContain('name="eraseWords" checked');
+});
+
 test('five wrong codes end the right one', async () => {
   const member = await backend.member();
   await ask(member.email);

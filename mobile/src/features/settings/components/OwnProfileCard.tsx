@@ -22,12 +22,14 @@ export function OwnProfileCard({ onPress }: { onPress: () => void }): ReactNode 
       aria-label={t('settings.editProfile', { name: displayName })}
       onPress={onPress}
     >
-      <Inline gap="medium">
-        <InitialDisc member={profile} size={leastHeight.button} />
-        <Stack gap="hair" fill>
-          <Copy variant="heading">{displayName}</Copy>
-          <Copy variant="quiet">{email}</Copy>
-        </Stack>
+      <Inline>
+        <Inline gap="medium" wrap fill>
+          <InitialDisc member={profile} size={leastHeight.button} />
+          <Stack gap="hair">
+            <Copy variant="heading">{displayName}</Copy>
+            <Copy variant="quiet">{email}</Copy>
+          </Stack>
+        </Inline>
         <Glyph name="chevron-forward" color={palette.quiet} />
       </Inline>
       <Inline wrap gap="tight">
