@@ -37,6 +37,7 @@ export const blocks = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.blockerId, t.blockedId] }),
+    index('blocks_newest').on(t.blockerId, t.createdAt, t.blockedId),
     index('blocks_blocked').on(t.blockedId),
   ],
 );
