@@ -6,8 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/form/Composer';
 import { Problem } from '@/components/form/FieldFrame';
 import { useCanSend } from '@/features/remote';
-import { SuspendedCallout } from '@/features/safety';
-import { useProfile } from '@/services/session/hooks';
 import { DRAFT_PREFIX } from '@/services/storage/useDraft';
 import { selectKept, useKept } from '@/services/storage/useKept';
 import { useMemberStore } from '@/services/store';
@@ -19,30 +17,29 @@ export function CommentBar({ postId, onSend }: Props): ReactNode {
   const { t } = useTranslation();
   const store = useMemberStore();
   const canSend = useCanSend();
-  const { suspended } = useProfile();
-  const draftName = `${DRAFT_PREFIX}comment/${postId}`;
-  const [text = '', keep] = useKept<string>(draftName);
-  const [problem, setProblem] = useState<string | null>(null);
+  const draftKey = `${DRAFT_PREFIX}comment/${postId}`;
+  const [draft = '', setDraft] = useKept<string>(draftKey);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function send(): Promise<void> {
-    setProblem(null);
+  async function sendDraft(): Promise<void> {
+    setErrorMessage(null);
     try {
-      await onSend(text);
-      // Whatever was typed while it was on its way stays.
-      keep(selectKept<string>(store.getState(), draftName)?.replace(text, '') || undefined);
+      await onSend(draft);
+      // Text typed while the request was in flight stays in the input.
+      const currentDraft = selectKept<string>(store.getState(), draftKey);
+      setDraft(currentDraft?.replace(draft, '') || undefined);
     } catch (error) {
-      setProblem(refusalOf(error).message);
+      setErrorMessage(refusalOf(error).message);
     }
   }
 
-  if (suspended) return <SuspendedCallout />;
   return (
     <>
-      <Problem message={problem} />
+      <Problem message={errorMessage} />
       <Composer
-        value={text}
-        onChangeText={(typed) => keep(typed || undefined)}
-        onSend={send}
+        value={draft}
+        onChangeText={(text) => setDraft(text || undefined)}
+        onSend={sendDraft}
         label={t('community.comments.label')}
         placeholder={t('community.comments.placeholder')}
         sendLabel={t('community.comments.send')}

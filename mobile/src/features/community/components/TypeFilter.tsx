@@ -17,28 +17,28 @@ import { usePreference } from '@/sync';
 
 import { TYPE_LOOKS } from '../looks';
 
-type Props = { chosen: PostType | undefined; onChoose: (type?: PostType) => void };
+type Props = { value: PostType | undefined; onChange: (type?: PostType) => void };
 
-export function TypeFilter({ chosen, onChoose }: Props): ReactNode {
+export function TypeFilter({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const mute = usePreference('mute_memorial_posts');
-  const [isChoosing, setChoosing] = useState(false);
-  const nameOf = (type?: PostType): string =>
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const getTypeLabel = (type?: PostType): string =>
     type ? t(`community.type.${type}`) : t('community.hub.allTypes');
 
   const choices: SheetChoice[] = [
     ...[undefined, ...POST_TYPES].map((type): SheetChoice => ({
       glyph: type ? TYPE_LOOKS[type].glyph : 'albums-outline',
-      title: nameOf(type),
-      chosen: type === chosen,
-      onPress: () => onChoose(type),
+      title: getTypeLabel(type),
+      chosen: type === value,
+      onPress: () => onChange(type),
     })),
     {
       glyph: mute.enabled ? 'eye-outline' : 'eye-off-outline',
       title: mute.enabled ? t('community.hub.unmute') : t('community.hub.mute'),
       detail: mute.enabled ? null : t('community.hub.muteHint'),
       onPress() {
-        if (chosen === 'memorial' && !mute.enabled) onChoose();
+        if (value === 'memorial' && !mute.enabled) onChange();
         return mute.set(!mute.enabled);
       },
     },
@@ -48,20 +48,20 @@ export function TypeFilter({ chosen, onChoose }: Props): ReactNode {
     <Inline spread wrap gap="hair" style={styles.row}>
       <Copy variant="strong">{t('community.hub.order')}</Copy>
       <Touch
-        aria-label={t('community.hub.chooseType', { type: nameOf(chosen) })}
-        onPress={() => setChoosing(true)}
-        style={styles.opener}
+        aria-label={t('community.hub.chooseType', { type: getTypeLabel(value) })}
+        onPress={() => setSheetOpen(true)}
+        style={styles.button}
       >
         <Copy variant="label" color={palette.link}>
-          {nameOf(chosen)}
+          {getTypeLabel(value)}
         </Copy>
         <Glyph name="chevron-down" size={glyphSize.small} color={palette.link} />
       </Touch>
-      {isChoosing && (
+      {isSheetOpen && (
         <ChoiceSheet
           title={t('community.hub.types')}
           choices={choices}
-          onClose={() => setChoosing(false)}
+          onClose={() => setSheetOpen(false)}
         />
       )}
     </Inline>
@@ -69,8 +69,9 @@ export function TypeFilter({ chosen, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.side },
-  opener: {
+  // Cancels the list header's padding, since the button's touch target adds its own.
+  row: { marginTop: -space.tight, marginBottom: -space.medium },
+  button: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,6 @@ import { Page } from '@/components/layout/Page';
 import { corner, leastHeight, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { SuspendedCallout } from '@/features/safety';
-import { useProfile } from '@/services/session/hooks';
 import { usePreference } from '@/sync';
 import type { TabProps } from '@/types/routes';
 
@@ -21,7 +20,6 @@ import { TypeFilter } from '../components/TypeFilter';
 
 export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>): ReactNode {
   const { t } = useTranslation();
-  const { suspended } = useProfile();
   const [{ condition, type }, setFilter] = useState<PostFilter>(route.params ?? {});
   const [appliedParams, setAppliedParams] = useState(route.params);
   if (route.params !== appliedParams) {
@@ -50,7 +48,6 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
       ]}
     >
       <ConditionChips value={condition} onChange={(next) => setFilter({ type, condition: next })} />
-      <TypeFilter chosen={type} onChoose={(next) => setFilter({ condition, type: next })} />
       {/* Precedes the infinite list in focus order, so that a screen reader can reach it. */}
       <View style={styles.floating}>
         <GlyphButton
@@ -65,12 +62,11 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
         filter={{ condition, type }}
         bottomPadding={leastHeight.button + 2 * space.side}
         header={
-          (suspended || isMuted) && (
-            <>
-              <SuspendedCallout />
-              {isMuted && <Copy variant="small">{t('community.hub.muted')}</Copy>}
-            </>
-          )
+          <>
+            <TypeFilter value={type} onChange={(next) => setFilter({ condition, type: next })} />
+            <SuspendedCallout />
+            {isMuted && <Copy variant="small">{t('community.hub.muted')}</Copy>}
+          </>
         }
         empty={
           <BlankSlate

@@ -9,6 +9,8 @@ import { Page } from '@/components/layout/Page';
 import type { HeaderAction } from '@/components/layout/PageHeader';
 import { usePinAction } from '@/features/pins';
 import { PagedList, useRefreshOnReturn } from '@/features/remote';
+import { SuspendedCallout } from '@/features/safety';
+import { useProfile } from '@/services/session/hooks';
 import type { StackProps } from '@/types/routes';
 
 import { CommentBar } from '../components/CommentBar';
@@ -22,6 +24,7 @@ import { usePost } from '../hooks/usePost';
 export function PostScreen({ route }: StackProps<'Post'>): ReactNode {
   const { t } = useTranslation();
   const { postId } = route.params;
+  const { suspended } = useProfile();
   const postResult = usePost(postId);
   const comments = useComments(postId);
   const menu = useContentMenu(comments.deleteComment);
@@ -53,14 +56,19 @@ export function PostScreen({ route }: StackProps<'Post'>): ReactNode {
       scrolls={false}
       title={t('community.post.title')}
       actions={post.hidden ? [menuAction] : [pinAction, menuAction]}
-      footer={<CommentBar postId={postId} onSend={comments.sendComment} />}
+      footer={!suspended && <CommentBar postId={postId} onSend={comments.sendComment} />}
     >
       <PagedList
         ref={listRef}
         query={comments.query}
         items={comments.items}
         onRefresh={refetchAll}
-        header={<PostArticle post={post} />}
+        header={
+          <>
+            <SuspendedCallout />
+            <PostArticle post={post} />
+          </>
+        }
         empty={<Copy variant="quiet">{t('community.comments.none')}</Copy>}
         errorPlaceholder={<Copy variant="quiet">{t('community.comments.notLoaded')}</Copy>}
         renderItem={({ item }) => <CommentRow comment={item} onMenu={menu.openMenu} />}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { ListRow } from '@/components/common/ListRow';
+import { Copy } from '@/components/common/Copy';
+import { Inline, Stack } from '@/components/layout/Stack';
 import { useAge } from '@/features/community';
 import { useCanSend } from '@/features/remote';
 
@@ -11,32 +12,35 @@ import { moderationApi } from '../services/moderationApi';
 
 type Props = { action: RecordedAction; onUndone?: (action: RecordedAction) => void };
 
-const GLYPHS = { hide: 'eye-off-outline', dismiss: 'checkmark', suspend: 'pause' } as const;
-
-/** Who did what and when, with the way to reverse it. */
-export function ActionLine({ action: recorded, onUndone }: Props): ReactNode {
+/** An action's moderator and time, with its Undo button. */
+export function ActionLine({ action: recordedAction, onUndone }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id, action, moderator, createdAt, undoneBy } = recorded;
+  const { id, action, moderator, createdAt, undoneBy } = recordedAction;
   const canSend = useCanSend();
   const age = useAge(createdAt);
-  const [undo] = moderationApi.useUndoActionMutation();
+  const [undoAction] = moderationApi.useUndoActionMutation();
 
   return (
-    <ListRow
-      glyph={undoneBy ? 'arrow-undo-outline' : GLYPHS[action]}
-      title={t(`moderation.done.${action}`, { name: moderator.displayName })}
-      detail={undoneBy ? `${age} · ${t('moderation.undone', { name: undoneBy.displayName })}` : age}
-      trailing={
-        !undoneBy && (
-          <ActionButton
-            variant="link"
-            label={t('common.undo')}
-            aria-label={t(`moderation.undo.${action}`)}
-            disabled={!canSend}
-            onPress={() => undo(id).unwrap().then(onUndone)}
-          />
-        )
-      }
-    />
+    <Inline spread wrap>
+      <Stack gap="hair">
+        <Copy variant="strong">
+          {t(`moderation.done.${action}`, { name: moderator.displayName })}
+        </Copy>
+        <Copy variant="small">
+          {undoneBy ? `${age} · ${t('moderation.undone', { name: undoneBy.displayName })}` : age}
+        </Copy>
+      </Stack>
+      {!undoneBy && (
+        <ActionButton
+          small
+          variant="outline"
+          glyph="arrow-undo-outline"
+          label={t('common.undo')}
+          aria-label={t(`moderation.undo.${action}`)}
+          disabled={!canSend}
+          onPress={() => undoAction(id).unwrap().then(onUndone)}
+        />
+      )}
+    </Inline>
   );
 }

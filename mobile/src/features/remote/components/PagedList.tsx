@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Waiting } from '@/components/common/Waiting';
@@ -78,9 +78,9 @@ export function PagedList<Item extends { id: string }>({
   return (
     <>
       {showsBanner && (
-        <View style={styles.banner}>
+        <ScrollView tabIndex={0} bounces={false} scrollsToTop={false} style={styles.banner}>
           <ConnectionCallout error={error} onRetry={onRetry} />
-        </View>
+        </ScrollView>
       )}
       <FlashList
         {...listProps}
@@ -111,7 +111,14 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.side, paddingBottom: space.small },
+  // `maxHeight` leaves room for the list at large font scales.
+  banner: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '45%',
+    marginHorizontal: space.side,
+    marginBottom: space.small,
+  },
   header: { paddingTop: space.tight, paddingBottom: space.medium },
   separator: { height: space.medium },
 });
