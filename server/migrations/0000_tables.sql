@@ -668,6 +668,7 @@ CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id
 CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_recipient" ON "messages" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("recipient_id","conversation_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "blocks_newest" ON "blocks" USING btree ("blocker_id","created_at","blocked_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "moderator_actions_newest" ON "moderator_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "moderator_actions_target" ON "moderator_actions" USING btree ("target_id");--> statement-breakpoint

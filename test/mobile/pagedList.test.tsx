@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { useState } from 'react';
+import { Button, RefreshControl, Text } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { PagedList } from '@/features/remote';
@@ -7,13 +8,24 @@ import { PagedList } from '@/features/remote';
 import { createMemberStore } from '../support/memberStore';
 import { renderPart } from '../support/renderPart';
 
-function renderList(query) {
-  renderPart(
-    <Provider store={createMemberStore()}>
-      <PagedList query={query} items={[{ id: 'post-1' }]} renderItem={() => null} empty={null} />
-    </Provider>,
+const store = createMemberStore();
+
+function List({ query }) {
+  const [items, setItems] = useState([{ id: 'post-1' }, { id: 'post-2' }]);
+  return (
+    <Provider store={store}>
+      <PagedList
+        query={query}
+        items={items}
+        header={<Button title="Remove last item" onPress={() => setItems(items.slice(0, -1))} />}
+        renderItem={({ item }) => <Text>{item.id}</Text>}
+        empty={null}
+      />
+    </Provider>
   );
 }
+
+const renderList = (query) => renderPart(<List query={query} />);
 
 const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
 
@@ -42,4 +54,15 @@ test('Show more fetches the next page', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Show more' }));
 
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('a layout event from a removed row is ignored', () => {
+  renderList({ refetch: jest.fn() });
+  let cell = screen.getByText('post-2');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+
+  fireEvent.press(screen.getByText(/remove last item/i));
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 120 } } })).not.toThrow();
 });

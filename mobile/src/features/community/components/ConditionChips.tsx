@@ -36,6 +36,6 @@ export function ConditionChips({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 0, flexShrink: 0, marginBottom: space.tight },
   chips: { gap: space.small, paddingHorizontal: space.side, paddingVertical: space.hair },
 });

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Waiting } from '@/components/common/Waiting';
+import { ListCell } from '@/components/layout/ListCell';
 import { Stack } from '@/components/layout/Stack';
 import { space } from '@/constants/measures';
 import { useAction } from '@/hooks/useAction';
@@ -95,6 +96,7 @@ export function PagedList<Item extends { id: string }>({
         onEndReachedThreshold={2}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         contentContainerStyle={{ paddingHorizontal: space.side, paddingBottom: bottomPadding }}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           header ? (
