@@ -33,3 +33,6 @@ export const glyphSize = { tag: 13, small: 16, medium: 20, large: 24 } as const;
 
 /** How far text may grow in a place whose width is fixed, such as a tab or a day cell. */
 export const TIGHT_TEXT_GROWTH = 1.3;
+
+/** The largest scale at which five tab labels, or a title beside two actions, fit 320 pt. */
+export const NAVIGATION_MAX_FONT_SCALE = 1.15;

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/Copy';
 import { Glyph } from '@/components/common/Glyph';
 import { Touch } from '@/components/common/Touch';
-import { corner, glyphSize, leastHeight, space } from '@/constants/measures';
+import {
+  corner,
+  glyphSize,
+  leastHeight,
+  NAVIGATION_MAX_FONT_SCALE,
+  space,
+} from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { useUnreadCount } from '@/features/messages';
 import type { TabRoutes } from '@/types/routes/core';
@@ -18,9 +24,6 @@ const GLYPHS = {
   Messages: 'chatbubbles',
   Plan: 'list',
 } as const;
-
-// The largest scale at which all five labels fit a screen 320 pt wide.
-const LABEL_MAX_FONT_SCALE = 1.15;
 
 type TabButtonProps = {
   name: keyof TabRoutes;
@@ -62,7 +65,7 @@ function TabButton({ name, active, unread, onPress }: TabButtonProps): ReactNode
         bold={active}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={NAVIGATION_MAX_FONT_SCALE}
       >
         {label}
       </Copy>

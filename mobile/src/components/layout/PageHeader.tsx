@@ -7,7 +7,12 @@ import { BrandMark } from '@/components/common/BrandMark';
 import { Copy } from '@/components/common/Copy';
 import type { GlyphName } from '@/components/common/Glyph';
 import { GlyphButton } from '@/components/common/GlyphButton';
-import { leastHeight, space, TIGHT_TEXT_GROWTH } from '@/constants/measures';
+import {
+  leastHeight,
+  NAVIGATION_MAX_FONT_SCALE,
+  space,
+  TIGHT_TEXT_GROWTH,
+} from '@/constants/measures';
 
 export type HeaderAction = { glyph: GlyphName; label: string; onPress: () => unknown };
 
@@ -44,7 +49,7 @@ export function PageHeader({ title, home, actions = [] }: PageHeaderProps): Reac
           role="heading"
           centered
           numberOfLines={2}
-          maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
+          maxFontSizeMultiplier={actions.length > 1 ? NAVIGATION_MAX_FONT_SCALE : TIGHT_TEXT_GROWTH}
           style={styles.title}
         >
           {title}
