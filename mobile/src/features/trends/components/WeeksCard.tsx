@@ -28,6 +28,8 @@ export function WeeksCard({ weeks }: { weeks: WeekComparison }): ReactNode {
         return (
           <Inline
             key={item}
+            wrap
+            gap="hair"
             accessible
             role="group"
             aria-label={t('weeks.spoken', { item, earlier, later })}
