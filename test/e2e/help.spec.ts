@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createPetOwner } from '../support/petOwner';
-import { row } from '../support/plan';
+import { markPetRemembered, row } from '../support/plan';
 import { button, goOffline, press, shown, tab } from '../support/screen';
 
 test('urgent signs are available offline before sign-in', async ({ openApp }) => {
@@ -30,4 +30,15 @@ test('a vet’s number saved offline is listed as a call button', async ({ backe
   await press(page, 'Save');
 
   await expect(button(page, 'Call Out of hours, 555 010 0199')).toBeVisible();
+});
+
+test('a remembered pet’s vet stays listed', async ({ backend, openApp }) => {
+  const { member, pet } = await createPetOwner(backend, { vetPhone: '555 010 0142' });
+  await markPetRemembered(member, pet);
+  const page = await openApp(member);
+  await shown(page, 'Remembered').waitFor();
+  await press(page, 'Get help now');
+  await tab(page, 'For your pet').click();
+
+  await expect(button(page, 'Call Your vet, 555 010 0142')).toBeVisible();
 });

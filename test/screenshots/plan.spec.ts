@@ -1,5 +1,5 @@
 import { capture, test } from '../support/gallery';
-import { withNotifications } from '../support/notifications';
+import { changeNotifications, withNotifications } from '../support/notifications';
 import { addTask, inHours, openPlan, row } from '../support/plan';
 import { button, checkbox, field, goOffline, heading, press, shown, tab } from '../support/screen';
 
@@ -11,6 +11,7 @@ test('checklist screens', async ({ openApp, samples }) => {
   await row(page, 'Aftercare').waitFor();
   await capture(page, 'plan-checklist');
   await row(page, 'If things change suddenly').click();
+  await row(page, 'Agree who drives').scrollIntoViewIfNeeded();
   await capture(page, 'plan-checklist-open');
   await row(page, 'Ask what you can do at home').click();
   await field(page, 'Your note').waitFor();
@@ -90,7 +91,7 @@ test('reminders inside the app', async ({ openApp, backend }) => {
   await capture(page, 'reminders-settings');
 });
 
-test('a plan with nothing in it', async ({ openApp, backend }) => {
+test('empty, error and not-found states', async ({ openApp, backend }) => {
   const prepare = (page) => page.route('**/resources', (route) => route.abort());
   const page = await openApp(await backend.member(), { prepare });
   await openPlan(page, 'Tasks');
@@ -99,6 +100,10 @@ test('a plan with nothing in it', async ({ openApp, backend }) => {
   await tab(page, 'Resources').click();
   await button(page, 'Try again').waitFor();
   await capture(page, 'plan-not-fetched');
+  await changeNotifications(page, { launchedBy: 'task/deleted-task-id' });
+  await page.reload();
+  await heading(page, 'This is no longer here').waitFor();
+  await capture(page, 'plan-task-not-found');
 });
 
 test('long words on a small phone', async ({ openApp, backend }) => {

@@ -19,17 +19,20 @@ import { DueFieldset } from './DueFieldset';
 
 export function TaskEditor({ id, task }: { id: string; task?: SavedTask }): ReactNode {
   const { t } = useTranslation();
-  const pin = usePinAction('task', id);
+  const pinAction = usePinAction('task', id);
   const { setDone, remove } = useTaskActions();
-  const { form, draft, livingPets, save, saveToCalendar, close } = useTaskForm(id, task);
+  const { form, draft, livingPets, saveAndClose, saveToCalendar, closeEditor } = useTaskForm(
+    id,
+    task,
+  );
   const { control } = form;
-  const isDated = useWatch({ control, name: 'day' }) !== null;
+  const hasDueDate = useWatch({ control, name: 'day' }) !== null;
 
   return (
     <Page
       title={t(task ? 'tasks.edit' : 'tasks.new')}
-      actions={task && [pin]}
-      footer={<SubmitButton form={form} onSave={save} />}
+      actions={task && [pinAction]}
+      footer={<SubmitButton form={form} onSave={saveAndClose} />}
     >
       <DraftCallout draft={draft} />
       <TextField
@@ -37,6 +40,9 @@ export function TaskEditor({ id, task }: { id: string; task?: SavedTask }): Reac
         name="title"
         label={t('tasks.title')}
         placeholder={t('tasks.titleExample')}
+        lines={2}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       {livingPets.length > 0 && (
         <ChipField
@@ -50,7 +56,7 @@ export function TaskEditor({ id, task }: { id: string; task?: SavedTask }): Reac
         />
       )}
       <DueFieldset control={control} />
-      {(task || isDated) && (
+      {(task || hasDueDate) && (
         <Card>
           {task && (
             <ListRow
@@ -58,11 +64,13 @@ export function TaskEditor({ id, task }: { id: string; task?: SavedTask }): Reac
               title={t(task.done ? 'tasks.reopen' : 'tasks.finish')}
               trailing={null}
               onPress={() =>
-                submitForm(form, (values) => save(values).then(() => setDone(task, !task.done)))
+                submitForm(form, (values) =>
+                  saveAndClose(values).then(() => setDone(task, !task.done)),
+                )
               }
             />
           )}
-          {isDated && (
+          {hasDueDate && (
             <ListRow
               glyph="calendar-outline"
               title={t('tasks.calendar')}
@@ -77,7 +85,7 @@ export function TaskEditor({ id, task }: { id: string; task?: SavedTask }): Reac
               glyph="trash-outline"
               title={t('tasks.delete')}
               trailing={null}
-              onPress={() => remove(task).then(close)}
+              onPress={() => remove(task).then(closeEditor)}
             />
           )}
         </Card>

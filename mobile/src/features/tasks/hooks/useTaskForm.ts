@@ -19,9 +19,9 @@ type TaskForm = {
   form: CheckedForm<TaskFormValues>;
   draft: Draft;
   livingPets: HeldPet[];
-  save: (values: TaskFormValues) => Promise<void>;
+  saveAndClose: (values: TaskFormValues) => Promise<void>;
   saveToCalendar: () => Promise<void>;
-  close: () => void;
+  closeEditor: () => void;
 };
 
 export function useTaskForm(id: string, task: SavedTask | undefined): TaskForm {
@@ -29,14 +29,14 @@ export function useTaskForm(id: string, task: SavedTask | undefined): TaskForm {
   const navigation = useNavigation();
   const { files } = useDevice();
   const sync = useSync();
-  const [chosen] = useChosenPet();
+  const [selectedPet] = useChosenPet();
   const livingPets = usePets().filter(({ status }) => status === 'living');
-  const livingPet = (petId?: string | null): HeldPet | undefined =>
+  const findLivingPet = (petId?: string | null): HeldPet | undefined =>
     livingPets.find((pet) => pet.id === petId);
 
   const { title, petId, dueAt, remind, done } = task ?? {
     title: '',
-    petId: livingPet(chosen?.id)?.id ?? null,
+    petId: findLivingPet(selectedPet?.id)?.id ?? null,
     dueAt: null,
     remind: false,
     done: false,
@@ -44,17 +44,17 @@ export function useTaskForm(id: string, task: SavedTask | undefined): TaskForm {
   const form = useCheckedForm(taskFormSchema, { title, petId, remind, ...dueFieldsOf(dueAt) });
   const draft = useDraft(form, `task/${task ? id : 'new'}`);
 
-  const store = (values: TaskFormValues): Promise<void> =>
+  const saveTask = (values: TaskFormValues): Promise<void> =>
     sync.save('task', {
       ...values,
       id,
       done,
-      // A draft can outlast its pet, and the form then shows none chosen.
-      petId: livingPet(values.petId)?.id,
+      // A restored draft can hold the `petId` of a pet that is now remembered or deleted.
+      petId: findLivingPet(values.petId)?.id,
       dueAt: dueAtOf(values, dueAt),
     });
 
-  function close(): void {
+  function closeEditor(): void {
     draft.forget();
     navigation.goBack();
   }
@@ -63,15 +63,17 @@ export function useTaskForm(id: string, task: SavedTask | undefined): TaskForm {
     form,
     draft,
     livingPets,
-    close,
-    save: (values) => store(values).then(close),
+    closeEditor,
+    saveAndClose: (values) => saveTask(values).then(closeEditor),
     saveToCalendar: () =>
       submitForm(form, async (values) => {
-        await store(values);
-        const name = livingPet(values.petId)?.name;
+        await saveTask(values);
+        // If sharing fails, a remaining draft would be restored as a duplicate task.
+        draft.forget();
+        const name = findLivingPet(values.petId)?.name;
         const event = { id, title: values.title, dueAt: dueAtOf(values, dueAt)! };
         await files.shareText(calendarFileOf(event, name && t('checklist.forPet', { name })));
-        close();
+        closeEditor();
       }),
   };
 }
