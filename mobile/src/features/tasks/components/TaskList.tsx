@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Copy } from '@/components/common/Copy';
+import { ListCell } from '@/components/layout/ListCell';
 import { space } from '@/constants/measures';
 import { FirstSyncGate } from '@/features/syncStatus';
 import { useMinute } from '@/hooks/useClock';
@@ -67,6 +68,7 @@ export function TaskList(): ReactNode {
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
