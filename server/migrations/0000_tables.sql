@@ -633,6 +633,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_streams_id_fk" FOREIGN KEY ("u
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_streams_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stream_members" ADD CONSTRAINT "stream_members_stream_id_streams_id_fk" FOREIGN KEY ("stream_id") REFERENCES "public"."streams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_discover" ON "profiles" USING btree ("stage",(('cancer' = any("conditions"))::int * 1 + ('kidney_disease' = any("conditions"))::int * 2 + ('heart_disease' = any("conditions"))::int * 4 + ('arthritis' = any("conditions"))::int * 8 + ('dementia' = any("conditions"))::int * 16 + ('diabetes' = any("conditions"))::int * 32 + ('other' = any("conditions"))::int * 64),"id") WHERE "profiles"."discoverable";--> statement-breakpoint
 CREATE INDEX "sessions_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_subject" ON "allowance_uses" USING btree ("subject","name","expires_at");--> statement-breakpoint
 CREATE INDEX "assessments_rev" ON "assessments" USING btree ("pet_id","rev");--> statement-breakpoint

@@ -92,8 +92,9 @@ describe('pagination', () => {
   beforeEach(() =>
     backend.sql(
       `insert into profiles (email, display_name, discoverable, stage, conditions)
-       select gen_random_uuid() || '@example.com', 'Member', true, 'end_of_life', conditions::text[]
-       from unnest(array['{}', '{cancer}', '{cancer,arthritis}']) conditions, generate_series(1, $1)`,
+       select gen_random_uuid() || '@example.com', 'Member', true, 'end_of_life',
+         shared::text[] || (array['diabetes', 'other'])[:n % 3]
+       from unnest(array['{}', '{cancer}', '{cancer,arthritis}']) shared, generate_series(1, $1) n`,
       [MEMBERS_PER_RANK],
     ),
   );

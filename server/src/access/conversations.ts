@@ -24,8 +24,11 @@ export function canSeeConversation(memberId: MemberRef): SQL {
 
 /** A message is read by its two members alone, and a hidden one only by its sender. */
 export function canReadMessage(memberId: MemberRef): SQL {
-  return sql`(${messages.senderId} = ${memberId}
-    or (${messages.recipientId} = ${memberId} and not ${messages.hidden}))`;
+  // Written with OR, the planner combines the sender and recipient indexes and sorts a whole
+  // conversation, instead of reading `messages_order` backwards.
+  return sql`(case when ${messages.senderId} = ${memberId} then true
+    when ${messages.recipientId} = ${memberId} then not ${messages.hidden}
+    else false end)`;
 }
 
 /** A message that counts towards its recipient's badge, or earns them an email. */

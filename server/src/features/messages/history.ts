@@ -6,7 +6,6 @@ import { and, desc, eq, getTableColumns, lt, lte, sql } from 'drizzle-orm';
 import { canReadMessage, IS_WAITING } from '../../access/conversations';
 import { NOW } from '../../db/columns';
 import type { Database } from '../../db/connect';
-import { fixedLimit } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import type { ServerParts } from '../../parts';
 import { messages } from './tables';
@@ -18,7 +17,7 @@ const { recipientId, mailedAt: _mailedAt, ...messageFields } = getTableColumns(m
 
 export { messageFields };
 
-const messagesBefore = prepared((db) =>
+const prepareHistoryQuery = prepared((db) =>
   db
     .select(messageFields)
     .from(messages)
@@ -30,7 +29,8 @@ const messagesBefore = prepared((db) =>
       ),
     )
     .orderBy(desc(messages.seq))
-    .limit(fixedLimit(MESSAGES_PER_PAGE + 1))
+    // A bound limit keeps the generic plan on the index when the average conversation is short.
+    .limit(MESSAGES_PER_PAGE + 1)
     .prepare('messages_before'),
 );
 
@@ -41,7 +41,7 @@ export async function listMessages(
   conversationId: string,
   beforeSeq = HIGHEST_SEQ,
 ): Promise<Paged<Message>> {
-  const rows = await messagesBefore(db).execute({ viewerId, conversationId, beforeSeq });
+  const rows = await prepareHistoryQuery(db).execute({ viewerId, conversationId, beforeSeq });
   const items = rows.slice(0, MESSAGES_PER_PAGE);
   return { items, nextCursor: rows.length > items.length ? String(items.at(-1)!.seq) : null };
 }
