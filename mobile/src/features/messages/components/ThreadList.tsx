@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation } from '@sunpatch/rules/messages/conversation';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { NativeScrollEvent } from 'react-native';
 
 import { GlyphButton } from '@/components/common/GlyphButton';
+import { ListCell } from '@/components/layout/ListCell';
 import { space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 
@@ -23,25 +24,45 @@ type Props = {
   onChoose: (messageId: string) => void;
 };
 
-/** Within this share of the list's height from its foot, a new message scrolls into view. */
-const NEAR_FOOT = 0.3;
+/** Within this fraction of the list's height from its end, a new message scrolls into view. */
+const AUTOSCROLL_THRESHOLD = 0.3;
 
-const FROM_THE_FOOT = {
+const CONTENT_POSITION_OPTIONS = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_FOOT,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
 
-function isNearFoot({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_FOOT);
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceFromEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
 }
 
 export function ThreadList({ ref, lines, history, conversation, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isAtFoot, setIsAtFoot] = useState(true);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const previousOffset = useRef(0);
+
+  function handleScroll(event: NativeScrollEvent): void {
+    // Growing content also increases the distance from the end, so only an upward scroll counts.
+    const isScrollingUp = event.contentOffset.y < previousOffset.current;
+    previousOffset.current = event.contentOffset.y;
+    if (isNearEnd(event)) setIsScrolledBack(false);
+    else if (isScrollingUp) setIsScrolledBack(true);
+  }
+
+  // FlashList's autoscroll skips a change of `lines` that precedes the next scroll event, such as
+  // a refusal right after a send.
+  const revealLastLine = useEffectEvent(() => {
+    if (!isScrolledBack) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  });
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => revealLastLine());
+    return () => cancelAnimationFrame(frameId);
+  }, [lines]);
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.container}>
       <FlashList
         ref={ref}
         tabIndex={0}
@@ -49,30 +70,31 @@ export function ThreadList({ ref, lines, history, conversation, onChoose }: Prop
         aria-label={t('tabs.Messages')}
         data={lines}
         keyExtractor={({ id }) => id}
-        getItemType={({ delivery }) => (delivery === 'received' ? 'theirs' : 'own')}
+        getItemType={({ delivery }) => (delivery === 'received' ? 'received' : 'own')}
         renderItem={({ item }) => (
           <ThreadLine line={item} conversation={conversation} onChoose={onChoose} />
         )}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FROM_THE_FOOT}
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         onStartReachedThreshold={1}
         onStartReached={history.loadEarlier}
-        onScroll={({ nativeEvent }) => setIsAtFoot(isNearFoot(nativeEvent))}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       />
       {history.isLoadingEarlier && (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={palette.link}
-          style={styles.earlier}
+          style={styles.spinner}
         />
       )}
-      {!isAtFoot && (
+      {isScrolledBack && (
         <GlyphButton
           variant="outline"
           glyph="arrow-down"
           label={t('messages.newest')}
           onPress={() => ref.current?.scrollToEnd({ animated: false })}
-          style={styles.newest}
+          style={styles.scrollButton}
         />
       )}
     </View>
@@ -80,7 +102,7 @@ export function ThreadList({ ref, lines, history, conversation, onChoose }: Prop
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  earlier: { position: 'absolute', top: space.medium, alignSelf: 'center' },
-  newest: { position: 'absolute', bottom: space.medium, alignSelf: 'center' },
+  container: { flex: 1 },
+  spinner: { position: 'absolute', top: space.medium, alignSelf: 'center' },
+  scrollButton: { position: 'absolute', bottom: space.medium, alignSelf: 'center' },
 });

@@ -47,16 +47,10 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
       title={<ThreadTitle member={member} />}
       actions={member.id ? [menuAction] : []}
       footer={
-        <>
-          {hasContent && (
-            <ConnectionCallout {...errorProps} offlineMessage={t('messages.offline')} />
-          )}
-          {!history.error && <ReconnectingCallout />}
-          <ThreadFooter
-            conversation={conversation}
-            onSend={() => listRef.current?.scrollToEnd({ animated: false })}
-          />
-        </>
+        <ThreadFooter
+          conversation={conversation}
+          onSend={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
       }
     >
       <View style={styles.thread}>
@@ -82,12 +76,20 @@ export function ThreadPage({ conversation }: { conversation: Conversation }): Re
           </ScrollView>
         )}
       </View>
+      {/* Outside the footer, so that a tall banner never pushes the composer under the keyboard. */}
+      <View style={styles.banners}>
+        <View style={styles.divider} />
+        {hasContent && <ConnectionCallout {...errorProps} offlineMessage={t('messages.offline')} />}
+        {!history.error && <ReconnectingCallout />}
+      </View>
       {menus.sheets}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  thread: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: palette.cardBorder },
+  thread: { flex: 1, borderTopWidth: 1, borderColor: palette.cardBorder },
+  banners: { gap: space.medium, paddingHorizontal: space.side },
+  divider: { height: 1, marginHorizontal: -space.side, backgroundColor: palette.cardBorder },
   empty: { flexGrow: 1, padding: space.side },
 });

@@ -35,4 +35,7 @@ export function ThreadTitle({ member }: { member: Correspondent }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingLeft: space.small }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  title: { paddingLeft: space.small, paddingVertical: space.hair },
+  words: { flex: 1 },
+});
