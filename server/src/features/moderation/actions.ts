@@ -10,7 +10,7 @@ import { takeTurn } from '../../db/locks';
 import type { ServerParts } from '../../parts';
 import { announce, enforce } from './enforce';
 import { readAction } from './history';
-import { IS_OPEN, isAbout } from './standing';
+import { IS_OPEN, isAbout } from './reportTargets';
 import { moderatorActions, reports } from './tables';
 
 type ReportRow = typeof reports.$inferSelect;

@@ -8,7 +8,7 @@ import { profiles } from '../accounts/tables';
 import { renameInCircles } from '../circle/roster';
 import { comments, posts } from '../community/tables';
 import { messages } from '../messages/tables';
-import { TARGET_TABLES } from './standing';
+import { TARGET_TABLES } from './reportTargets';
 
 export type Measure = ReportTarget & { action: ModeratorAction; subject: { id: string } | null };
 

@@ -9,7 +9,7 @@ import { takeTurn } from '../../db/locks';
 import { isRetry } from '../../db/retries';
 import { spendAllowance } from '../allowances/spend';
 import type { Allowance } from '../allowances/spend';
-import { FILED_REPORT, IS_OPEN, isAbout } from './standing';
+import { FILED_REPORT, IS_OPEN, isAbout } from './reportTargets';
 import { reports } from './tables';
 
 const REPORTS: Allowance = {

@@ -11,7 +11,7 @@ import type { Queries } from '../../db/connect';
 import { beyond, PAGE_SIZE, toPage } from '../../db/paging';
 import type { Place } from '../../db/paging';
 import { profiles } from '../accounts/tables';
-import { standingOf } from './standing';
+import { standingOf } from './reportTargets';
 import { moderatorActions, reports } from './tables';
 
 const undoers = alias(profiles, 'undoers');

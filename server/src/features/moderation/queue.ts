@@ -8,7 +8,7 @@ import type { Queries } from '../../db/connect';
 import { beyond, PAGE_SIZE, toPage } from '../../db/paging';
 import type { Place } from '../../db/paging';
 import { profiles } from '../accounts/tables';
-import { FILED_REPORT, IS_OPEN, standingOf } from './standing';
+import { FILED_REPORT, IS_OPEN, standingOf } from './reportTargets';
 import { reports } from './tables';
 
 const MOST_REPORTS_SHOWN = 10;
