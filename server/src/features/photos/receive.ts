@@ -18,7 +18,8 @@ export type ReceivedPhoto = { key: string; files: PhotoFiles };
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MAX_BODY_BYTES = MOST_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES;
-const MAX_CONCURRENT_DECODES = 2;
+// A progressive or interlaced image is decoded whole: about 300 MB at the megapixel limit.
+const MAX_CONCURRENT_DECODES = 1;
 
 const idSchema = object({ id: uuid().notRequired() });
 const enqueueDecode = pLimit(MAX_CONCURRENT_DECODES);
