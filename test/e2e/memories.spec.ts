@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { daysAgo } from '../support/callers';
 import { expect, test } from '../support/fixtures';
 import { fetchRecords, openPet } from '../support/petScreens';
 import { choosePhotos, drawPhoto } from '../support/photos';
@@ -98,6 +99,21 @@ test.describe('memories', () => {
     await press(page, 'View the photo of May 1, 2020', 'Next photo', 'Delete memory', 'Delete');
     await expect.poll(fetchCaptions).toEqual(['The new house']);
   });
+});
+
+test('scrolling reaches the oldest of 120 memories', async ({ openApp }) => {
+  for (let dayCount = 1; dayCount <= 120; dayCount += 1) {
+    const memory = { kind: 'text', caption: `Memory ${dayCount}`, takenOn: daysAgo(dayCount) };
+    await owner.write(`/pets/${pet.id}/memories/${randomUUID()}`, memory);
+  }
+  page = await openApp(owner);
+  await openPet(page, 'Biscuit');
+  await page.getByTestId('memory-row').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    expect(await shown(page, 'Memory 120').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 30_000 });
 });
 
 test.describe('a carer', () => {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Waiting } from '@/components/common/Waiting';
+import { ListCell } from '@/components/layout/ListCell';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
 import { FirstSyncGate } from '@/features/syncStatus';
@@ -22,11 +23,16 @@ type Props = { pet: HeldPet; header: ReactElement };
 // FlashList anchors the scroll position by default, which would hide a row inserted at index 0.
 const SCROLL_ANCHORING = { disabled: true };
 
+// FlashList computes a layout for every item in `data`, so rows are passed to it a page at a time.
+const ROWS_PER_PAGE = 50;
+
 export function MemoryTimeline({ pet, header }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { records, ready } = useRecords('memory', { petId: pet.id });
   const rows = buildTimelineRows(records);
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  const listedRows = useMemo(() => rows.slice(0, rowLimit), [rows, rowLimit]);
   const [viewedMemory, setViewedMemory] = useState<Memory | null>(null);
   const openEditor = useCallback(
     ({ petId, id }: Memory) => navigation.navigate('MemoryEditor', { petId, id }),
@@ -46,7 +52,10 @@ export function MemoryTimeline({ pet, header }: Props): ReactNode {
   return (
     <>
       <FlashList
-        data={rows}
+        data={listedRows}
+        onEndReached={() => setRowLimit(listedRows.length + ROWS_PER_PAGE)}
+        onEndReachedThreshold={3}
+        CellRendererComponent={ListCell}
         keyExtractor={({ memories }) => memories[0].id}
         getItemType={({ memories }) => memories[0].kind}
         renderItem={({ item }) => (

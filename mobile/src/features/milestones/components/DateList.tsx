@@ -10,6 +10,7 @@ import { Card } from '@/components/common/Card';
 import { PendingTag } from '@/components/common/PendingTag';
 import { Tag } from '@/components/common/Tag';
 import { ToggleRow } from '@/components/common/ToggleRow';
+import { ListCell } from '@/components/layout/ListCell';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
 import { useRecords } from '@/sync';
@@ -69,6 +70,7 @@ export function DateList({ pet }: { pet: HeldPet }): ReactNode {
     <FlashList
       tabIndex={0}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.item}>
