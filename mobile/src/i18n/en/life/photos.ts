@@ -13,7 +13,7 @@ export const photos = {
   processing: 'Getting your photos ready',
   stillProcessing: 'We’re still getting your photos ready. Please try again in a moment.',
   uploading_one: 'Uploading photo',
-  uploading_other: 'Uploading photo {{nth}} of {{count}}',
+  uploading_other: 'Uploading photo {{number}} of {{count}}',
   uploadFailed: "Couldn't upload photo – try again",
   cannotFetch: 'We can’t fetch this photo just now. Please check your connection.',
   unreadable: 'That file is damaged, or isn’t a photo. Please choose a JPEG or PNG.',
