@@ -10,6 +10,7 @@ import { BlankSlate } from '@/components/common/BlankSlate';
 import { Copy } from '@/components/common/Copy';
 import { Waiting } from '@/components/common/Waiting';
 import { TextBox } from '@/components/form/TextField';
+import { ListCell } from '@/components/layout/ListCell';
 import { Page } from '@/components/layout/Page';
 import { Stack } from '@/components/layout/Stack';
 import { space } from '@/constants/measures';
@@ -57,6 +58,7 @@ export function NoteSearchScreen({ route, navigation }: StackProps<'NoteSearch'>
           // Remounts on each query, which resets the scroll offset.
           key={query}
           data={results}
+          CellRendererComponent={ListCell}
           keyExtractor={({ day }) => day}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
