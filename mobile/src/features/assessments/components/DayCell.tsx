@@ -22,41 +22,41 @@ type Props = {
   entry: Saved<'assessment'> | undefined;
   ringed: boolean;
   disabled?: boolean;
-  onPress: (day: Day) => void;
+  onPress: (day: Day, isLogged: boolean) => void;
 };
 
 function Cell({ day, caption, entry, ringed, disabled, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const named = useFormats().day(day, 'weekdayAndDay');
+  const dayLabel = useFormats().day(day, 'weekdayAndDay');
   const status = entry?.dayStatus;
-  const blankInk = ringed ? palette.link : palette.quiet;
-  const ink = status ? tones[status].ink : blankInk;
+  const blankTextColor = ringed ? palette.link : palette.quiet;
+  const textColor = status ? tones[status].ink : blankTextColor;
   const label = status
     ? t('calendar.dayLogged', {
-        day: named,
+        day: dayLabel,
         status: t(`statuses.${status}`),
         total: entry.total,
         top: TOP_TOTAL,
       })
-    : t('calendar.dayBlank', { day: named });
+    : t('calendar.dayBlank', { day: dayLabel });
 
   return (
     <Touch
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress(day)}
+      onPress={() => onPress(day, entry !== undefined)}
       style={[styles.cell, status && toneStyle(status), ringed && styles.ringed]}
     >
       <Copy
         variant="quiet"
         bold={status !== undefined || ringed}
-        color={ink}
+        color={textColor}
         numberOfLines={1}
         maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
       >
         {caption}
       </Copy>
-      {status && <Glyph name={STATUS_GLYPHS[status]} size={glyphSize.tag} color={ink} />}
+      {status && <Glyph name={STATUS_GLYPHS[status]} size={glyphSize.tag} color={textColor} />}
     </Touch>
   );
 }

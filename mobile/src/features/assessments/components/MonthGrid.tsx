@@ -2,7 +2,6 @@ import { monthRange, shiftMonth, weeksOf } from '@sunpatch/rules/assessments/cal
 import { DAY_STATUSES } from '@sunpatch/rules/assessments/scoring';
 import { monthOf } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
-import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -36,14 +35,6 @@ export function MonthGrid({ petId, month, chosenDay, onMonth, onDay }: Props): R
   const { records, ready } = useRecords('assessment', { petId, ...range });
   const entries = new Map(records.map((entry) => [entry.day, entry]));
   const weeks = weeksOf(month, formats.weekStart);
-  const press = useCallback(
-    (day: Day) =>
-      onDay(
-        day,
-        records.some((entry) => entry.day === day),
-      ),
-    [onDay, records],
-  );
 
   return (
     <Card tone="outline" style={styles.card}>
@@ -83,7 +74,7 @@ export function MonthGrid({ petId, month, chosenDay, onMonth, onDay }: Props): R
                   entry={entries.get(day)}
                   ringed={day === chosenDay}
                   disabled={day > today && !entries.has(day)}
-                  onPress={press}
+                  onPress={onDay}
                 />
               )
             }

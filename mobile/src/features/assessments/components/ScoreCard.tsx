@@ -17,10 +17,21 @@ import { ScoreSlider } from './ScoreSlider';
 
 type Props = { control: Control<ContentOf<'assessment'>>; item: ScoreItem };
 
-function ItemCard({ control, item }: Props): ReactNode {
+type ViewProps = {
+  item: ScoreItem;
+  score: number | undefined;
+  errorMessage: string | undefined;
+  onChange: (score: number) => void;
+};
+
+// Memoized, because `useController` re-renders every field twice during a submit.
+const ScoreCardView = memo(function ScoreCardView({
+  item,
+  score,
+  errorMessage,
+  onChange,
+}: ViewProps): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: `scores.${item}` });
-  const score = (field.value as number | null) ?? undefined;
   const name = t(`scoreItems.${item}.name`);
 
   return (
@@ -40,7 +51,7 @@ function ItemCard({ control, item }: Props): ReactNode {
           </Copy>
         </Inline>
         <Copy variant="quiet">{t(`scoreItems.${item}.prompt`)}</Copy>
-        <ScoreSlider label={name} score={score} onChange={field.onChange} />
+        <ScoreSlider label={name} score={score} onChange={onChange} />
         <Inline spread>
           <Copy variant="small">
             {t('assessment.end', { score: 0, word: t(`scoreItems.${item}.low`) })}
@@ -49,10 +60,20 @@ function ItemCard({ control, item }: Props): ReactNode {
             {t('assessment.end', { score: TOP_SCORE, word: t(`scoreItems.${item}.high`) })}
           </Copy>
         </Inline>
-        <Problem message={fieldState.error?.message} />
+        <Problem message={errorMessage} />
       </Stack>
     </Card>
   );
-}
+});
 
-export const ScoreCard = memo(ItemCard);
+export function ScoreCard({ control, item }: Props): ReactNode {
+  const { field, fieldState } = useController({ control, name: `scores.${item}` });
+  return (
+    <ScoreCardView
+      item={item}
+      score={field.value ?? undefined}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}

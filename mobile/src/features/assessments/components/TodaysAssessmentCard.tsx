@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { eachDay, lastDays } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
+import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,11 +28,15 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
   const { records } = useRecords('assessment', { petId: pet.id, ...week });
   const entries = new Map(records.map((entry) => [entry.day, entry]));
   const entry = entries.get(today);
-  const named = formats.day(today, 'weekdayAndDay');
+  const dayLabel = formats.day(today, 'weekdayAndDay');
 
-  const log = (day: Day): void => navigation.navigate('Assessment', { petId: pet.id, day });
-  const open = (day: Day): void =>
-    entries.has(day) ? navigation.navigate('Calendar', { day }) : log(day);
+  const openDay = useCallback(
+    (day: Day, isLogged: boolean) => {
+      if (isLogged) navigation.navigate('Calendar', { day });
+      else navigation.navigate('Assessment', { petId: pet.id, day });
+    },
+    [navigation, pet.id],
+  );
 
   return (
     <>
@@ -40,7 +45,7 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
         testID="todays-assessment"
         title={t(entry ? 'today.logged' : 'today.ask', { name: pet.name })}
       >
-        <Copy variant="quiet">{entry ? named : t('today.notLoggedYet', { day: named })}</Copy>
+        <Copy variant="quiet">{entry ? dayLabel : t('today.notLoggedYet', { day: dayLabel })}</Copy>
         {entry && <DayTotal entry={entry} />}
         {entry && <AddedBy record={entry} />}
         <WeekRow days={eachDay(week)}>
@@ -50,7 +55,7 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
               caption={formats.day(day, 'weekdayLetter')}
               entry={entries.get(day)}
               ringed={day === today}
-              onPress={open}
+              onPress={openDay}
             />
           )}
         </WeekRow>
@@ -58,7 +63,7 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
         <ActionButton
           variant={entry ? 'outline' : 'primary'}
           label={t(entry ? 'today.edit' : 'today.log')}
-          onPress={() => log(today)}
+          onPress={() => navigation.navigate('Assessment', { petId: pet.id, day: today })}
         />
       </Card>
       {entry && <OtherVersions kind="assessment" record={entry} />}

@@ -1,9 +1,11 @@
 import { instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { DOSE_OUTCOMES } from '@sunpatch/rules/care/kinds';
 import type { DoseOutcome } from '@sunpatch/rules/care/kinds';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Copy } from '@/components/common/Copy';
@@ -26,7 +28,7 @@ type Props = {
   timing: 'past' | 'due' | 'later';
 };
 
-export function SlotTile({ pet, slot, timeLabel, timing }: Props): ReactNode {
+function SlotTileView({ pet, slot, timeLabel, timing }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId } = useDevice();
   const sync = useSync();
@@ -79,6 +81,17 @@ export function SlotTile({ pet, slot, timeLabel, timing }: Props): ReactNode {
     </DoseTile>
   );
 }
+
+// Every slot is rebuilt when any dose changes, so `slot` is compared by value.
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    shallowEqual({ ...previous, slot: null }, { ...next, slot: null }) &&
+    shallowEqual({ ...previous.slot, records: null }, { ...next.slot, records: null }) &&
+    shallowEqual(previous.slot.records, next.slot.records)
+  );
+}
+
+export const SlotTile = memo(SlotTileView, arePropsEqual);
 
 const styles = StyleSheet.create({
   choices: { marginTop: space.small, marginBottom: space.small + space.hair },
