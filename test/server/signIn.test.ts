@@ -1,5 +1,6 @@
+import { Refusal } from '@sunpatch/rules/refusals';
 import pLimit from 'p-limit';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { startBackend } from '../support/backend';
 import { callerFor, daysAgo, scoresOf } from '../support/callers';
@@ -47,6 +48,29 @@ test('a code expires after ten minutes, and says so beside its field', async () 
   await ask('late@example.com');
   await sql(`update emailed_codes set expires_at = expires_at - interval '10 minutes 1 second'`);
   expect((await answer('late@example.com')).body.error.fields.code).toMatch(/expired/);
+});
+
+describe('when sending the email fails', () => {
+  /** Returns the code in the undelivered email. */
+  async function requestUndeliveredCode(email) {
+    const send = vi.spyOn(backend.parts.mailer, 'send');
+    send.mockRejectedValue(new Refusal('unavailable', 'SMTP is down'));
+    await ask(email);
+    const [code] = send.mock.lastCall[0].text.match(/\d{6}/);
+    send.mockRestore();
+    return code;
+  }
+
+  test('the undelivered code is invalid, so refunded requests allow no guesses', async () => {
+    const code = await requestUndeliveredCode('unsent@example.com');
+    expect((await answer('unsent@example.com', code)).status).toBe(400);
+  });
+
+  test('the previous code stays valid', async () => {
+    await ask('resend@example.com');
+    await requestUndeliveredCode('resend@example.com');
+    expect((await answer('resend@example.com')).status).toBe(200);
+  });
 });
 
 test('an address gets five codes an hour, however they arrive, and fifteen a day', async () => {

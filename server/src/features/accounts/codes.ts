@@ -46,24 +46,11 @@ export async function sendCode(
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const emailHash = keyedHash(parts, email);
-  const fresh = {
-    codeHash: keyedHash(parts, `${purpose} ${email} ${code}`),
-    tries: 0,
-    expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
-  };
-
-  const uses = await parts.db.transaction(async (tx) => {
-    const spent = [
-      await spendAllowance(tx, PER_CLIENT, keyedHash(parts, client)),
-      await spendAllowance(tx, DAILY, emailHash),
-      await spendAllowance(tx, HOURLY, emailHash),
-    ];
-    await tx
-      .insert(emailedCodes)
-      .values({ emailHash, ...fresh })
-      .onConflictDoUpdate({ target: emailedCodes.emailHash, set: fresh });
-    return spent;
-  });
+  const useIds = await parts.db.transaction(async (tx) => [
+    await spendAllowance(tx, PER_CLIENT, keyedHash(parts, client)),
+    await spendAllowance(tx, DAILY, emailHash),
+    await spendAllowance(tx, HOURLY, emailHash),
+  ]);
 
   const { subject, opening } = PURPOSES[purpose];
   try {
@@ -73,9 +60,20 @@ export async function sendCode(
       text: `${opening} ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. Please don’t share it with anyone. If you didn’t ask for it, you can ignore this email.\n`,
     });
   } catch (error) {
-    await refundAllowances(parts.db, uses);
+    await refundAllowances(parts.db, useIds);
     throw error;
   }
+
+  // Stored only once sent: otherwise each refunded request would allow five more guesses.
+  const codeRow = {
+    codeHash: keyedHash(parts, `${purpose} ${email} ${code}`),
+    tries: 0,
+    expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
+  };
+  await parts.db
+    .insert(emailedCodes)
+    .values({ emailHash, ...codeRow })
+    .onConflictDoUpdate({ target: emailedCodes.emailHash, set: codeRow });
 }
 
 /** Uses up the code, or refuses. Each step is one statement, so parallel guesses all count. */
