@@ -6,7 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Settings } from '../settings';
-import { isDatabaseOutage } from './outage';
+import { isDatabaseOutage, isDeadlock } from './outage';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -43,17 +43,35 @@ function transactionsOn(pool: pg.Pool): Database['transaction'] {
   };
 }
 
+/**
+ * Reruns a transaction once if PostgreSQL aborts it as a deadlock victim, so a callback must have
+ * no effect outside the database. An account deletion cascades to other members' rows, whose lock
+ * order no caller controls.
+ */
+function addDeadlockRetry(
+  runTransaction: Database['transaction'],
+  log: Logger,
+): Database['transaction'] {
+  return (callback, config) =>
+    runTransaction(callback, config).catch((error: unknown) => {
+      if (!isDeadlock(error)) throw error;
+      log.warn({ fault: error }, 'retrying after deadlock');
+      return runTransaction(callback, config);
+    });
+}
+
 export function connectDatabase(settings: Settings, log: Logger): Database {
   const pool = openPool(
     {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       statement_timeout: settings.QUERY_TIMEOUT_MS,
-      // For a server that has gone silent, and so can't apply its own limit.
+      // Client-side timeout, for an unresponsive server that can't apply `statement_timeout`.
       query_timeout: settings.QUERY_TIMEOUT_MS + 1_000,
       idle_in_transaction_session_timeout: 60_000,
     },
     log,
   );
-  return Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) });
+  const transaction = addDeadlockRetry(transactionsOn(pool), log);
+  return Object.assign(drizzle(pool, NAMING), { transaction });
 }

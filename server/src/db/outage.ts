@@ -18,3 +18,7 @@ export function isDatabaseOutage(error: unknown): boolean {
 export function isMissingParent(error: unknown): boolean {
   return rootFault(error).code === '23503';
 }
+
+export function isDeadlock(error: unknown): boolean {
+  return rootFault(error).code === '40P01';
+}

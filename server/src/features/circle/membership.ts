@@ -1,14 +1,12 @@
 // Nothing here asks who is calling, and each step is safe to repeat, so a restore can replay them.
 
-import { KIND_NAMES, rulesOf } from '@sunpatch/rules/sync/kinds';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { holdsStream } from '../../access/streams';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/connect';
 import { pets } from '../pets/tables';
-import { markDeleted } from '../sync/erase';
-import { columnsOf, storageOf } from '../sync/registry';
+import { clearAuthor, markDeleted } from '../sync/erase';
 import { nextRevision } from '../sync/streams';
 import { streamMembers, streams } from '../sync/tables';
 import { listInCircle } from './roster';
@@ -73,24 +71,17 @@ export async function passOwnership(
 }
 
 /**
- * For an account that is being deleted: what it added stays with each pet, without its name.
- * Returns the pets whose streams changed.
+ * Removes a deleted account's name and author id from every circle, and keeps its entries.
+ * Returns the ids of the pets whose streams changed.
  */
-export async function forgetInCircles(tx: Queries, memberId: string): Promise<string[]> {
+export async function anonymizeInCircles(tx: Queries, memberId: string): Promise<string[]> {
   const isListed = and(eq(circleMembers.memberId, memberId), isNull(circleMembers.deletedAt));
-  const listed = await tx.select().from(circleMembers).where(isListed).orderBy(circleMembers.petId);
+  const rows = await tx.select().from(circleMembers).where(isListed).orderBy(circleMembers.petId);
 
-  for (const { petId } of listed) {
+  for (const { petId } of rows) {
     const rev = await nextRevision(tx, petId);
     await markDeleted(tx, 'circleMember', and(isListed, eq(circleMembers.petId, petId))!, rev);
-    // Revisions stay, so that years of entries aren't sent again: an unlisted id names nobody.
-    for (const kind of KIND_NAMES.filter((name) => rulesOf(name).stream === 'pet')) {
-      const columns = columnsOf(kind);
-      await tx
-        .update(storageOf(kind).table)
-        .set({ authorId: null, writerId: null })
-        .where(and(eq(columns.petId!, petId), eq(columns.authorId!, memberId)));
-    }
+    await clearAuthor(tx, petId, memberId);
   }
-  return listed.map(({ petId }) => petId);
+  return rows.map(({ petId }) => petId);
 }

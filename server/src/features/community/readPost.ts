@@ -38,6 +38,12 @@ export async function readPost(db: Database, viewer: string, id: string): Promis
  * would otherwise take it last, and could deadlock with the post's deletion.
  */
 export async function lockPost(tx: Queries, viewer: string, id: string): Promise<PostRow> {
+  // The same lock order as `deleteAccount`: the profile, then the post.
+  await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(eq(profiles.id, viewer))
+    .for('key share');
   return found(
     await tx
       .select(POST_COLUMNS)

@@ -6,7 +6,7 @@ import { forgetAddress } from '../accounts/codes';
 import { markAccountDeleted } from '../accounts/deletedMarks';
 import { profiles } from '../accounts/tables';
 import { allowanceUses } from '../allowances/tables';
-import { forgetInCircles } from '../circle/membership';
+import { anonymizeInCircles } from '../circle/membership';
 import { invites } from '../circle/tables';
 import { eraseCommunityWriting } from '../community/eraseWriting';
 import { leaveConversations } from '../messages/leave';
@@ -67,7 +67,7 @@ async function deleteMemberRows(
   const work = {
     photoKeys: await releaseMemberPhotos(tx, memberId),
     carerIds: await deleteOwnedPets(tx, memberId),
-    petIds: await forgetInCircles(tx, memberId),
+    petIds: await anonymizeInCircles(tx, memberId),
     conversationPartnerIds: await leaveConversations(tx, memberId, { eraseSent: eraseWords }),
   };
   if (eraseWords) await eraseCommunityWriting(tx, memberId);

@@ -1,6 +1,6 @@
-import { contentOf } from '@sunpatch/rules/sync/kinds';
+import { contentOf, KIND_NAMES, rulesOf } from '@sunpatch/rules/sync/kinds';
 import type { KindName } from '@sunpatch/rules/sync/kinds';
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 
 import type { Queries } from '../../db/connect';
@@ -26,4 +26,15 @@ export async function markDeleted(
       rev,
     })
     .where(and(where, isNull(deletedAt!)));
+}
+
+/** Clears `authorId` from a pet's records. Revisions are unchanged, so no device downloads them again. */
+export async function clearAuthor(db: Queries, petId: string, authorId: string): Promise<void> {
+  for (const kind of KIND_NAMES.filter((name) => rulesOf(name).stream === 'pet')) {
+    const columns = columnsOf(kind);
+    await db
+      .update(storageOf(kind).table)
+      .set({ authorId: null, writerId: null })
+      .where(and(eq(columns.petId!, petId), eq(columns.authorId!, authorId)));
+  }
 }

@@ -8,7 +8,9 @@ import { resolveWrite } from '@sunpatch/rules/sync/resolve';
 import { assertRole, requirePet } from '../../access/streams';
 import type { Database } from '../../db/connect';
 import type { ServerParts } from '../../parts';
+import { belongedToDeletedAccount } from '../accounts/deletedMarks';
 import { predatesRestore } from './epoch';
+import { clearAuthor } from './erase';
 import { storageOf, streamFieldOf } from './registry';
 import { readStanding, swapRow } from './rows';
 import type { Standing } from './rows';
@@ -71,7 +73,18 @@ async function admit(db: Database, write: MemberWrite, standing: Standing): Prom
   };
 }
 
-/** The one way that a member's synced record is written or deleted. Returns the winning record. */
+/** An account deletion can commit between a write's access check and its upsert. */
+async function clearAuthorIfDeleted(
+  db: Database,
+  petId: string,
+  authorId: string | null,
+): Promise<void> {
+  if (authorId && (await belongedToDeletedAccount(db, authorId))) {
+    await clearAuthor(db, petId, authorId);
+  }
+}
+
+/** The only code path that writes or deletes a member's synced record. Returns the winning record. */
 export async function writeRecord(
   { db, events }: ServerParts,
   write: MemberWrite,
@@ -80,16 +93,16 @@ export async function writeRecord(
   const rules = rulesOf(kind);
   const streamId = streamOf(kind, key, memberId);
   const streamField = streamFieldOf(kind);
-  const place = { ...key, [streamField]: streamId };
+  const rowKey = { ...key, [streamField]: streamId };
 
   assertStampHasCome(write.updatedAt);
   const petId = (key.petId ?? content?.petId) as string | null | undefined;
   if (petId === memberId) throw Refusal.notFound('that pet');
   if (petId && content && rules.stream === 'member') await requirePet(db, memberId, petId);
 
-  // A turn is repeated only when another write got in first, so someone always makes progress.
+  // Optimistic concurrency: the loop repeats only if another write committed first.
   for (;;) {
-    const standing = await readStanding(db, kind, place, memberId);
+    const standing = await readStanding(db, kind, rowKey, memberId);
     assertRole(standing?.role, storageOf(kind).ownerOnly ? 'owner' : 'carer');
     const { stored } = standing;
     if (stored && stored[streamField] !== streamId) throw Refusal.notFound();
@@ -100,12 +113,15 @@ export async function writeRecord(
     const record = await swapRow(
       db,
       kind,
-      { ...fields, ...place, otherVersions },
+      { ...fields, ...rowKey, otherVersions },
       stored?.rev ?? 0,
     );
-    if (record) {
-      events.emit('streamChanged', streamId);
-      return record;
-    }
+    if (!record) continue;
+
+    events.emit('streamChanged', streamId);
+    // An owner's deletion ends the stream, so the upsert would have failed.
+    const isOwnerAuthored = standing.role === 'owner' && record.authorId === memberId;
+    if (!isOwnerAuthored) await clearAuthorIfDeleted(db, streamId, record.authorId);
+    return record;
   }
 }
