@@ -1,5 +1,6 @@
+import { sharePet } from '../support/circle';
+import { writePost } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { createPost, sharePet } from '../support/fullAccount';
 import {
   button,
   dialog,
@@ -40,7 +41,7 @@ test('a confirmed deletion erases local storage', async ({ backend, openApp }) =
 
 test('the erase switch deletes the member’s posts', async ({ backend, openApp }) => {
   const [member, reader] = [await backend.member(), await backend.member()];
-  const post = await createPost(member, 'Warm food helped');
+  const post = await writePost(member, { title: 'Warm food helped' });
   const page = await openApp(member);
   await openDeleteScreen(page);
 

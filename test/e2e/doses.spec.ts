@@ -1,13 +1,8 @@
 import { instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { shiftDay } from '@sunpatch/rules/days';
 
-import {
-  addDose,
-  addMedicine,
-  createMedicineFixture,
-  createPetFixture,
-  pullRecords,
-} from '../support/care';
+import { pullRecords } from '../support/callers';
+import { addDose, addMedicine, createMedicineFixture, createPetFixture } from '../support/care';
 import {
   EVENING_DOSE,
   getDoseList,

@@ -1,8 +1,8 @@
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
+import { requireSuccess } from '../support/callers';
 import { expect, test } from '../support/fixtures';
-import { requireSuccess } from '../support/fullAccount';
 import { button, field, goOffline, goOnline, press, shown } from '../support/screen';
 
 const openDownloadScreen = (page) => press(page, 'Settings', /^Download my data/);

@@ -1,6 +1,7 @@
-import { createPetFixture, pullRecords } from '../support/care';
-import { putRecord } from '../support/careRequests';
+import { pullRecords } from '../support/callers';
+import { createPetFixture } from '../support/care';
 import { expect, test } from '../support/fixtures';
+import { putRecord } from '../support/sampleRecords';
 import { dialog, field, pickMoment, press, radio, shown, tab } from '../support/screen';
 
 test('a weight typed with a decimal comma is saved as a number', async ({ backend, openApp }) => {

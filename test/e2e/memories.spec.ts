@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { daysAgo } from '../support/callers';
+import { daysAgo, pullRecords } from '../support/callers';
+import { createSharedPet } from '../support/circle';
 import { expect, test } from '../support/fixtures';
-import { fetchRecords, openPet } from '../support/petScreens';
-import { choosePhotos, drawPhoto } from '../support/photos';
+import { openPet } from '../support/petScreens';
+import { addPhotoMemory, choosePhotos, drawPhoto } from '../support/photos';
 import {
   button,
   dialog,
@@ -15,7 +16,6 @@ import {
   shown,
   tab,
 } from '../support/screen';
-import { addPhotoMemory, createSharedPet } from '../support/sharedPet';
 
 let owner, carer, pet, page;
 test.beforeEach(async ({ backend }) => {
@@ -23,7 +23,7 @@ test.beforeEach(async ({ backend }) => {
 });
 
 async function fetchCaptions() {
-  return (await fetchRecords(owner, 'memory')).map(({ caption }) => caption);
+  return (await pullRecords(owner, 'memory')).map(({ caption }) => caption);
 }
 
 /** FlashList recycles its cells, so DOM order differs from visual order. */
@@ -35,7 +35,7 @@ function getTopRowText() {
 }
 
 function fetchMilestones() {
-  return fetchRecords(owner, 'milestone');
+  return pullRecords(owner, 'milestone');
 }
 
 test.describe('memories', () => {

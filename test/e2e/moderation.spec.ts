@@ -1,4 +1,4 @@
-import { clearCommunity, report, writeComment, writePost } from '../support/community';
+import { clearCommunity, createReport, writeComment, writePost } from '../support/community';
 import { card, openHub, openPost, openQueue, reported } from '../support/communityScreens';
 import { expect, test } from '../support/fixtures';
 import { button, field, heading, press, radio, shown, tab } from '../support/screen';
@@ -19,7 +19,7 @@ test.beforeEach(async ({ backend }) => {
 });
 
 async function reportAndDecide(targetType, target, action) {
-  const { id } = await report(reporter, targetType, target);
+  const { id } = await createReport(reporter, targetType, target);
   await moderator.post(`/moderation/reports/${id}/${action}`);
 }
 
@@ -63,7 +63,7 @@ test('a reported post is hidden and its author suspended', async ({ openApp }) =
 });
 
 test('Dismiss removes the report from the queue', async ({ openApp }) => {
-  await report(reporter, 'post', post);
+  await createReport(reporter, 'post', post);
   const page = await openQueue(await openApp(moderator));
 
   await press(page, 'Dismiss');
@@ -85,7 +85,7 @@ test('Undo in History lifts a suspension', async ({ openApp }) => {
 });
 
 test('a safety report links to a conversation with its subject', async ({ openApp }) => {
-  await report(reporter, 'post', post, { category: 'safety' });
+  await createReport(reporter, 'post', post, { category: 'safety' });
   const page = await openQueue(await openApp(moderator));
 
   await press(page, 'Message Jo');

@@ -1,5 +1,6 @@
+import { pullRecords } from '../support/callers';
 import { expect, test } from '../support/fixtures';
-import { fetchRecords, openPet } from '../support/petScreens';
+import { openPet } from '../support/petScreens';
 import { button, dialog, field, goOffline, press, shown, storedKeys } from '../support/screen';
 
 let member, page;
@@ -12,7 +13,7 @@ test.beforeEach(async ({ openApp, backend }) => {
 });
 
 function fetchPets() {
-  return fetchRecords(member, 'pet');
+  return pullRecords(member, 'pet');
 }
 
 async function listDraftKeys() {

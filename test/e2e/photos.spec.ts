@@ -1,5 +1,6 @@
+import { pullRecords } from '../support/callers';
 import { expect, test } from '../support/fixtures';
-import { denyPhotoPermission, fetchRecords, openPet } from '../support/petScreens';
+import { denyPhotoPermission, openPet } from '../support/petScreens';
 import { choosePhotos, drawPhoto } from '../support/photos';
 import { button, field, press, shown } from '../support/screen';
 import {
@@ -25,7 +26,7 @@ test.beforeEach(async ({ openApp, backend }) => {
 /** Downloads and inspects the photo of each record of `kind` on the server. */
 async function inspectServerPhotos(kind = 'memory') {
   const photos = [];
-  for (const { photoKey } of await fetchRecords(member, kind)) {
+  for (const { photoKey } of await pullRecords(member, kind)) {
     if (photoKey) photos.push(await inspectJpeg((await member.get(`/media/${photoKey}`)).body));
   }
   return photos;

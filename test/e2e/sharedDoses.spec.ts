@@ -1,8 +1,8 @@
 import { addDose, createCircleFixture } from '../support/care';
-import { putRecord } from '../support/careRequests';
 import { EVENING_DOSE, getDoseList, MORNING_DOSE } from '../support/careScreens';
 import { expect, test } from '../support/fixtures';
 import { allowNotifications, scheduled } from '../support/notifications';
+import { putRecord } from '../support/sampleRecords';
 import { goOffline, goOnline, press, shown } from '../support/screen';
 
 test('two browsers see each other’s doses live', async ({ backend, openApp }) => {

@@ -1,6 +1,5 @@
-import { daysAgo } from '../support/callers';
+import { daysAgo, pullRecords } from '../support/callers';
 import { expect, test } from '../support/fixtures';
-import { fetchRecords } from '../support/petScreens';
 import { choosePhotos, drawPhoto, uploadPhoto } from '../support/photos';
 import { button, field, goOffline, goOnline, press, shown, storedKeys } from '../support/screen';
 
@@ -24,7 +23,7 @@ async function restartApp() {
 }
 
 async function fetchTribute() {
-  const [tribute = {}] = await fetchRecords(member, 'tribute');
+  const [tribute = {}] = await pullRecords(member, 'tribute');
   return tribute;
 }
 

@@ -1,7 +1,8 @@
-import { addCarer, addDose, addMedicine, createCircleFixture } from '../support/care';
-import { putRecord } from '../support/careRequests';
+import { addDose, addMedicine, createCircleFixture } from '../support/care';
 import { getDoseList, openMedicineEditor } from '../support/careScreens';
+import { addCarer } from '../support/circle';
 import { capture, test } from '../support/gallery';
+import { putRecord } from '../support/sampleRecords';
 import { dialog, field, goOffline, pickMoment, press, shown } from '../support/screen';
 
 test('care circle management by the owner', async ({ backend, openApp }) => {

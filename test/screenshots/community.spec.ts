@@ -1,6 +1,6 @@
 import { SAMPLE_POSTS } from '../../dev/samples/communityPosts';
 import { startChat } from '../support/chat';
-import { report, writePost } from '../support/community';
+import { createReport, writePost } from '../support/community';
 import {
   card,
   openHub,
@@ -115,7 +115,7 @@ test('the moderation queue and its effects on an author', async ({ openApp, back
   await sam.say('How are you holding up this week?');
   await lee.say('I don’t see the point of anything without her.');
   const reason = 'I’m worried about Lee.';
-  await report(sam, 'message', (await sam.history())[1], { category: 'safety', reason });
+  await createReport(sam, 'message', (await sam.history())[1], { category: 'safety', reason });
 
   const page = await openQueue(await openApp(samples.moderator));
   await reported(page, 'Message from Lee').waitFor();

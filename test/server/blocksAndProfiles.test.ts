@@ -4,9 +4,9 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { startBackend } from '../support/backend';
 import {
   atOnce,
+  createReport,
   idsOf,
   readAll,
-  report,
   statusCounts,
   writeComment,
   writePost,
@@ -67,7 +67,7 @@ describe('a block', () => {
   test('is no bar to reporting them afterwards', async () => {
     const theirs = await writePost(jo);
     await sam.put(`/blocks/${jo.id}`);
-    expect((await report(sam, 'post', theirs)).status).toBe('open');
+    expect((await createReport(sam, 'post', theirs)).status).toBe('open');
   });
 });
 

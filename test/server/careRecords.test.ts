@@ -3,16 +3,16 @@ import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { stamp } from '../support/callers';
+import { pullRecords, stamp } from '../support/callers';
 import {
-  addCarer,
   addDose,
   buildSchedule,
   createCircleFixture,
   createPetFixture,
-  pullRecords,
+  deleteDose,
 } from '../support/care';
-import { deleteDose, putRecord, RECORD_DAY, VALID_CONTENT } from '../support/careRequests';
+import { addCarer } from '../support/circle';
+import { buildSampleContent, putRecord, SAMPLE_DAY } from '../support/sampleRecords';
 
 const backend = await startBackend();
 afterAll(backend.stop);
@@ -28,7 +28,7 @@ async function createPopulatedFixture() {
 
 test('concurrent records of one dose by two members are both stored', async () => {
   const { owner, carer, medicine } = await createCircleFixture(backend);
-  await Promise.all([owner, carer].map((member) => addDose(member, medicine, RECORD_DAY, '08:00')));
+  await Promise.all([owner, carer].map((member) => addDose(member, medicine, SAMPLE_DAY, '08:00')));
 
   const authorIds = (await pullRecords(carer, 'dose')).map(({ authorId }) => authorId);
   expect(authorIds.toSorted()).toEqual([owner.id, carer.id].toSorted());
@@ -36,7 +36,7 @@ test('concurrent records of one dose by two members are both stored', async () =
 
 test('the authorId in a carer’s request is ignored', async () => {
   const { owner, carer, medicine } = await createCircleFixture(backend);
-  const dose = await addDose(carer, medicine, RECORD_DAY, '08:00', { authorId: owner.id });
+  const dose = await addDose(carer, medicine, SAMPLE_DAY, '08:00', { authorId: owner.id });
   expect(dose.authorId).toBe(carer.id);
 });
 
@@ -53,7 +53,7 @@ describe('deleting a dose', () => {
     ['carer', 'otherCarer', 403],
     ['owner', 'carer', 403],
   ])('with author %s and caller %s returns %i', async (author, caller, expectedStatus) => {
-    const dose = await addDose(fixture[author], fixture.medicine, RECORD_DAY, '08:00');
+    const dose = await addDose(fixture[author], fixture.medicine, SAMPLE_DAY, '08:00');
     expect((await deleteDose(fixture[caller], dose)).status).toBe(expectedStatus);
   });
 });
@@ -63,7 +63,7 @@ describe('after a passing', () => {
   beforeAll(async () => {
     ({ owner, pet } = await createPetFixture(backend));
     timestampBeforePassing = stamp();
-    await putRecord(owner, pet, 'passing');
+    await putRecord(owner, pet, 'passing', { passedOn: SAMPLE_DAY });
   });
 
   test.each(CARE_KINDS)('a new %s is rejected as read_only', async (kind) => {
@@ -73,7 +73,7 @@ describe('after a passing', () => {
 
   test.each(CARE_KINDS)('a %s queued before it is accepted', async (kind) => {
     const { body } = await putRecord(owner, pet, kind, { updatedAt: timestampBeforePassing });
-    expect(body).toMatchObject(VALID_CONTENT[kind]);
+    expect(body).toMatchObject(buildSampleContent(kind));
   });
 });
 
@@ -115,12 +115,12 @@ describe('the account export', () => {
   });
 
   test.each([
-    ['medicine', /As we were shown/],
-    ['dose', /Ear drops/],
-    ['weight', /"value": ?4\.275/],
-    ['breathing', /"rate": ?27/],
-    ['breathingLimit', /"rate": ?33/],
-    ['symptom', /Hid under the bed/],
+    ['medicine', /Sample amount/],
+    ['dose', /Sample dose/],
+    ['weight', /"value": ?9\.5/],
+    ['breathing', /"rate": ?22/],
+    ['breathingLimit', /"rate": ?30/],
+    ['symptom', /Sample symptom/],
   ])('contains the %s record', (_kind, expectedPattern) => {
     expect(exportedText).toMatch(expectedPattern);
   });

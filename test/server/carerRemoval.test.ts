@@ -1,19 +1,28 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { addCarer, addDose, createCircleFixture, pullRecords } from '../support/care';
-import {
-  deleteDose,
-  putRecord,
-  RECORD_DAY,
-  removeCarer,
-  transferPet,
-  VALID_CONTENT,
-} from '../support/careRequests';
+import { pullRecords } from '../support/callers';
+import { addDose, createCircleFixture, deleteDose } from '../support/care';
+import { addCarer, removeCarer, transferPet } from '../support/circle';
 import { uploadPhoto } from '../support/photos';
+import { putRecord, SAMPLE_DAY } from '../support/sampleRecords';
 
 const backend = await startBackend();
 afterAll(backend.stop);
+
+const PET_RECORD_KINDS = [
+  'pet',
+  'passing',
+  'medicine',
+  'breathingLimit',
+  'assessment',
+  'dose',
+  'weight',
+  'breathing',
+  'symptom',
+  'memory',
+  'tribute',
+];
 
 describe.each(['owner', 'carer'])('after a removal requested by the %s', (callerRole) => {
   let owner, carer, pet, caller, dose, petPhotoKey, memoryPhotoKey, streams;
@@ -26,7 +35,7 @@ describe.each(['owner', 'carer'])('after a removal requested by the %s', (caller
     memoryPhotoKey = await uploadPhoto(carer);
     await putRecord(owner, pet, 'pet', { photoKey: petPhotoKey });
     await putRecord(carer, pet, 'memory', { kind: 'photo', photoKey: memoryPhotoKey });
-    dose = await addDose(carer, fixture.medicine, RECORD_DAY, '08:00');
+    dose = await addDose(carer, fixture.medicine, SAMPLE_DAY, '08:00');
     await owner.post('/check-ins');
     ({ streams } = (await carer.post('/sync', {})).body);
     await removeCarer(caller, pet, carer);
@@ -36,12 +45,9 @@ describe.each(['owner', 'carer'])('after a removal requested by the %s', (caller
     expect((await removeCarer(caller, pet, carer)).status).toBe(204);
   });
 
-  test.each(Object.keys(VALID_CONTENT))(
-    'the carer gets 404 for a write of kind %s',
-    async (kind) => {
-      expect((await putRecord(carer, pet, kind)).status).toBe(404);
-    },
-  );
+  test.each(PET_RECORD_KINDS)('the carer gets 404 for a write of kind %s', async (kind) => {
+    expect((await putRecord(carer, pet, kind)).status).toBe(404);
+  });
 
   test.each([
     ['the assessments', () => carer.get(`/pets/${pet.id}/assessments`)],

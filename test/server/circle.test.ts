@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { addDose, createCircleFixture, pullRecords } from '../support/care';
-import { putRecord, RECORD_DAY, transferPet } from '../support/careRequests';
+import { pullRecords } from '../support/callers';
+import { addDose, createCircleFixture } from '../support/care';
+import { transferPet } from '../support/circle';
 import { uploadPhoto } from '../support/photos';
+import { putRecord, SAMPLE_DAY } from '../support/sampleRecords';
 
 const backend = await startBackend();
 afterAll(backend.stop);
@@ -90,7 +92,7 @@ describe('a circleMember record', () => {
 
 test('a dose outlives its author’s account, with a null authorId', async () => {
   const { owner, carer, medicine } = await createCircleFixture(backend);
-  await addDose(carer, medicine, RECORD_DAY, '08:00');
+  await addDose(carer, medicine, SAMPLE_DAY, '08:00');
   await carer.delete('/me');
   expect(await pullRecords(owner, 'dose')).toMatchObject([{ outcome: 'given', authorId: null }]);
 });

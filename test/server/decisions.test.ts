@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
 import { daysAgo, stamp } from '../support/callers';
+import { addCarer } from '../support/circle';
 import { createPetOwner } from '../support/petOwner';
 
 const backend = await startBackend();
@@ -38,9 +39,7 @@ test('a pull returns every decision kind to its author', async () => {
 
 test('a carer’s pull returns none of the owner’s decision records', async () => {
   const { member, pet } = await createOwnerWithEveryKind();
-  const carer = await backend.member();
-  const { code } = (await member.post(`/pets/${pet.id}/invites`)).body;
-  expect((await carer.post('/invites/accept', { code })).status).toBe(200);
+  const carer = await addCarer(backend, member, pet);
 
   expect(await pullDecisionKinds(carer)).toEqual([]);
 });

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { callerFor, scoresOf } from '../support/callers';
-import { createFullAccount, requireSuccess, sharePet } from '../support/fullAccount';
+import { callerFor, requireSuccess, scoresOf } from '../support/callers';
+import { sharePet } from '../support/circle';
+import { createFullAccount } from '../support/fullAccount';
 import { uploadPhoto } from '../support/photos';
 import { connectSocket } from '../support/sockets';
 import { searchStoredData } from '../support/storedData';

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { createFullAccount, requireSuccess } from '../support/fullAccount';
+import { requireSuccess } from '../support/callers';
+import { createFullAccount } from '../support/fullAccount';
 import { listTables, searchStoredData } from '../support/storedData';
 
 const TABLES_WITHOUT_MEMBER_IDS = [

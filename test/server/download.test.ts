@@ -9,8 +9,9 @@ import { randomBytes } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { callerFor, scoresOf, stamp } from '../support/callers';
-import { createFullAccount, requireSuccess, sharePet } from '../support/fullAccount';
+import { callerFor, requireSuccess, scoresOf, stamp } from '../support/callers';
+import { sharePet } from '../support/circle';
+import { createFullAccount } from '../support/fullAccount';
 import { uploadPhoto } from '../support/photos';
 
 const EXPORTED_COLLECTIONS = [

@@ -3,8 +3,8 @@ import { sweepInvites } from '@sunpatch/server/features/circle/invites';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { addCarer, createInvite, createPetFixture } from '../support/care';
-import { removeCarer } from '../support/careRequests';
+import { createPetFixture } from '../support/care';
+import { addCarer, createInvite, removeCarer } from '../support/circle';
 
 const backend = await startBackend();
 afterAll(backend.stop);

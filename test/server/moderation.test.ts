@@ -5,9 +5,9 @@ import { bodiesOf, startChat } from '../support/chat';
 import {
   A_POST,
   atOnce,
+  createReport,
   idsOf,
   readAll,
-  report,
   statusCounts,
   writeComment,
   writePost,
@@ -58,7 +58,7 @@ describe('Hide', () => {
         sam.post(`${path}/comments`, { body: 'Hello' }).then(({ status }) => status !== 404),
       ]);
 
-    const hiding = await act(await report(sam, 'post', post), 'hide');
+    const hiding = await act(await createReport(sam, 'post', post), 'hide');
     expect(await reaches()).toEqual(Array(11).fill(false));
     expect((await jo.get('/posts')).body.items).toMatchObject([{ hidden: true }]);
     expect((await ruth.get(`/media/${photo}`)).status).toBe(200);
@@ -74,7 +74,7 @@ describe('Hide', () => {
     const comment = await writeComment(jo, post);
     const path = `/posts/${post.id}`;
     const count = async () => (await sam.get(path)).body.commentCount;
-    const filed = await report(sam, 'comment', comment);
+    const filed = await createReport(sam, 'comment', comment);
 
     const hiding = await act(filed, 'hide');
     expect([await readAll(sam, `${path}/comments`), await count()]).toEqual([[], 0]);
@@ -90,7 +90,10 @@ describe('Hide', () => {
   test('takes a message from its reader', async () => {
     const { sam: writer, marta } = await startChat(backend);
     await writer.say('Something cruel');
-    const hiding = await act(await report(marta, 'message', (await marta.history())[0]), 'hide');
+    const hiding = await act(
+      await createReport(marta, 'message', (await marta.history())[0]),
+      'hide',
+    );
 
     expect(bodiesOf(await marta.history())).not.toContain('Something cruel');
     expect(await writer.history()).toMatchObject([{ hidden: true }]);
@@ -101,7 +104,7 @@ describe('Hide', () => {
   test('takes a profile’s name and bio from everywhere, and the profile from Discover', async () => {
     const post = await writePost(jo);
     expect(idsOf((await sam.get('/discover')).body.items)).toContain(jo.id);
-    await act(await report(sam, 'profile', jo), 'hide');
+    await act(await createReport(sam, 'profile', jo), 'hide');
 
     expect((await sam.get(`/members/${jo.id}`)).body).toMatchObject({
       displayName: 'Hidden member',
@@ -115,7 +118,7 @@ describe('Hide', () => {
 
   test('says so when the thing has been deleted, and leaves the report open', async () => {
     const post = await writePost(jo);
-    const filed = await report(sam, 'post', post);
+    const filed = await createReport(sam, 'post', post);
     await jo.delete(`/posts/${post.id}`);
 
     expect((await act(filed, 'hide')).body.error.message).toContain('That post has been deleted');
@@ -126,7 +129,7 @@ describe('Hide', () => {
 describe('Suspend', () => {
   test('refuses writing with the reason, leaves reading and blocking, and can be lifted', async () => {
     const path = `/posts/${(await writePost(sam)).id}`;
-    const suspension = await act(await report(sam, 'post', await writePost(jo)), 'suspend');
+    const suspension = await act(await createReport(sam, 'post', await writePost(jo)), 'suspend');
 
     const refused = await Promise.all([
       jo.post('/posts', A_POST),
@@ -144,8 +147,8 @@ describe('Suspend', () => {
 
   test('is one action for a member, whichever reports led to it', async () => {
     const filed = [
-      await report(sam, 'profile', jo),
-      await report(sam, 'post', await writePost(jo)),
+      await createReport(sam, 'profile', jo),
+      await createReport(sam, 'post', await writePost(jo)),
     ];
 
     expect(statusCounts(await atOnce(6, (turn) => act(filed[turn % 2], 'suspend')))).toEqual({
@@ -155,7 +158,7 @@ describe('Suspend', () => {
   });
 
   test('can be lifted after the reporter has deleted their account', async () => {
-    const suspension = await act(await report(sam, 'profile', jo), 'suspend');
+    const suspension = await act(await createReport(sam, 'profile', jo), 'suspend');
     await backend.sql('delete from profiles where id = $1', [sam.id]);
 
     expect((await undo(suspension)).body).toMatchObject({
@@ -165,7 +168,7 @@ describe('Suspend', () => {
   });
 
   test('is not lifted by repeating the undoing of an earlier one', async () => {
-    const filed = await report(sam, 'profile', jo);
+    const filed = await createReport(sam, 'profile', jo);
     const first = await act(filed, 'suspend');
     await undo(first);
     await act(filed, 'suspend');
@@ -178,8 +181,8 @@ describe('Suspend', () => {
 describe('Dismiss', () => {
   test('closes every report about the thing, and changes nothing else', async () => {
     const post = await writePost(jo);
-    await report(sam, 'post', post, { reason: 'Too sad' });
-    await act(await report(ruth, 'post', post), 'dismiss');
+    await createReport(sam, 'post', post, { reason: 'Too sad' });
+    await act(await createReport(ruth, 'post', post), 'dismiss');
 
     expect(await backend.sql('select distinct status from reports')).toEqual([
       { status: 'dismissed' },
@@ -188,23 +191,23 @@ describe('Dismiss', () => {
   });
 
   test('leaves open a report that came in after the moderator looked', async () => {
-    await report(sam, 'profile', jo);
+    await createReport(sam, 'profile', jo);
     const [seen] = await queue();
-    await report(sam, 'profile', jo, { category: 'safety' });
+    await createReport(sam, 'profile', jo, { category: 'safety' });
     await act(seen, `dismiss?seenUntil=${seen.lastReportedAt}`);
 
     expect(await queue()).toMatchObject([{ urgent: true, reportCount: 1 }]);
   });
 
   test('is refused once another moderator has acted', async () => {
-    const filed = await report(sam, 'profile', jo);
+    const filed = await createReport(sam, 'profile', jo);
     await act(filed, 'hide');
     expect((await act(filed, 'dismiss')).status).toBe(409);
   });
 });
 
 test('the history says who did what, and who undid it', async () => {
-  const filed = await report(sam, 'post', await writePost(jo));
+  const filed = await createReport(sam, 'post', await writePost(jo));
   const hiding = await act(filed, 'hide');
   await act(filed, 'suspend');
   const noor = await backend.member({ displayName: 'Noor', is_moderator: true });
@@ -219,10 +222,10 @@ test('the history says who did what, and who undid it', async () => {
 
 test('a moderator who reported, acted and undid can still delete their account', async () => {
   const leaver = await backend.member({ is_moderator: true });
-  const { id } = await report(leaver, 'profile', jo);
+  const { id } = await createReport(leaver, 'profile', jo);
   const { body: hiding } = await leaver.post(`/moderation/reports/${id}/hide`);
   await leaver.post(`/moderation/actions/${hiding.id}/undo`);
-  await act(await report(sam, 'profile', leaver), 'hide');
+  await act(await createReport(sam, 'profile', leaver), 'hide');
 
   await backend.sql('delete from profiles where id = $1', [leaver.id]);
   expect((await history())[1]).toMatchObject({

@@ -3,8 +3,9 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { startBackend } from '../support/backend';
 import { stamp } from '../support/callers';
-import { uploadPhoto } from '../support/photos';
-import { addPhotoMemory, createSharedPet, runSweepAfter, submitPost } from '../support/sharedPet';
+import { createSharedPet } from '../support/circle';
+import { submitPost } from '../support/community';
+import { addPhotoMemory, runSweepAfter, uploadPhoto } from '../support/photos';
 
 const PHOTO_NOT_FOUND = /400 .*couldn’t find that photo/;
 

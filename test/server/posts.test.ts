@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
-import { A_POST, atOnce, readAll, statusCounts, writePost } from '../support/community';
+import { sharePet } from '../support/circle';
+import { A_POST, atOnce, readAll, statusCounts, submitPost, writePost } from '../support/community';
 import { uploadPhoto } from '../support/photos';
 
 let backend, author, reader;
@@ -14,8 +15,6 @@ beforeEach(async () => {
   author = await backend.member({ displayName: 'Marta' });
 });
 afterAll(() => backend.stop());
-
-const attempt = (member, post) => member.post('/posts', { ...A_POST, ...post });
 
 describe('writing a post', () => {
   test('answers with the post, its author and no counts', async () => {
@@ -39,7 +38,7 @@ describe('writing a post', () => {
     ['body', 20, 5_000],
   ])('counts the %s in characters as a person sees them', async (name, least, most) => {
     const statusAt = async (count) =>
-      (await attempt(author, { [name]: ` ${'🐕‍🦺'.repeat(count)} ` })).status;
+      (await submitPost(author, { [name]: ` ${'🐕‍🦺'.repeat(count)} ` })).status;
     const lengths = [least - 1, least, most, most + 1];
     expect(await Promise.all(lengths.map(statusAt))).toEqual([400, 201, 201, 400]);
   });
@@ -54,7 +53,7 @@ describe('writing a post', () => {
     ['thankCount', 99],
     ['hidden', false],
   ])('names the field when %s is %j', async (name, value) => {
-    const { status, body } = await attempt(author, { [name]: value });
+    const { status, body } = await submitPost(author, { [name]: value });
     expect([status, Object.keys(body.error.fields)]).toEqual([400, [name]]);
   });
 
@@ -62,7 +61,7 @@ describe('writing a post', () => {
     const expert = await backend.member({ is_expert: true });
     const own = await writePost(author);
 
-    expect((await attempt(author, { type: 'expert_tip' })).status).toBe(403);
+    expect((await submitPost(author, { type: 'expert_tip' })).status).toBe(403);
     expect((await author.patch(`/posts/${own.id}`, { type: 'expert_tip' })).status).toBe(403);
     expect((await writePost(expert, { type: 'expert_tip' })).author.isExpert).toBe(true);
   });
@@ -70,15 +69,15 @@ describe('writing a post', () => {
   test('makes one post of a request that is repeated, and lets nobody else take its id', async () => {
     const id = randomUUID();
 
-    expect(statusCounts(await atOnce(12, () => attempt(author, { id })))).toEqual({ 201: 12 });
+    expect(statusCounts(await atOnce(12, () => submitPost(author, { id })))).toEqual({ 201: 12 });
     expect(await readAll(reader, `/posts?author=${author.id}`)).toHaveLength(1);
-    expect((await attempt(reader, { id })).status).toBe(409);
+    expect((await submitPost(reader, { id })).status).toBe(409);
   });
 });
 
 describe('ten posts a day', () => {
   test('is exact under parallel requests, and says when the next one can go', async () => {
-    const replies = await atOnce(25, () => attempt(author));
+    const replies = await atOnce(25, () => submitPost(author));
     const refused = replies.find(({ status }) => status === 429);
 
     expect(statusCounts(replies)).toEqual({ 201: 10, 429: 15 });
@@ -89,14 +88,14 @@ describe('ten posts a day', () => {
   test('gives nothing back for a deletion, and one back as each post turns a day old', async () => {
     const [first] = await atOnce(10, () => writePost(author));
     await author.delete(`/posts/${first.id}`);
-    expect((await attempt(author)).status).toBe(429);
+    expect((await submitPost(author)).status).toBe(429);
 
     await backend.sql(
       `update allowance_uses set expires_at = now() - interval '1 second'
        where id = (select min(id) from allowance_uses where subject = $1)`,
       [author.id],
     );
-    expect(statusCounts(await atOnce(3, () => attempt(author)))).toEqual({ 201: 1, 429: 2 });
+    expect(statusCounts(await atOnce(3, () => submitPost(author)))).toEqual({ 201: 1, 429: 2 });
   });
 });
 
@@ -136,7 +135,7 @@ describe('photos and a linked pet', () => {
     const { id } = await writePost(author, { photoKeys: [kept, dropped] });
     await author.patch(`/posts/${id}`, { photoKeys: [kept] });
     expect([await statusOf(kept), await statusOf(dropped)]).toEqual([200, 404]);
-    expect((await attempt(reader, { photoKeys: [kept] })).status).toBe(400);
+    expect((await submitPost(reader, { photoKeys: [kept] })).status).toBe(400);
 
     await author.delete(`/posts/${id}`);
     expect(await statusOf(kept)).toBe(404);
@@ -157,10 +156,9 @@ describe('photos and a linked pet', () => {
 
   test('only its owner can link a pet', async () => {
     const pet = await author.addPet();
-    expect((await attempt(reader, { petId: pet.id })).status).toBe(404);
+    expect((await submitPost(reader, { petId: pet.id })).status).toBe(404);
 
-    const { code } = (await author.post(`/pets/${pet.id}/invites`)).body;
-    await reader.post('/invites/accept', { code });
-    expect((await attempt(reader, { petId: pet.id })).status).toBe(403);
+    await sharePet(author, pet, reader);
+    expect((await submitPost(reader, { petId: pet.id })).status).toBe(403);
   });
 });

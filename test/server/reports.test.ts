@@ -6,10 +6,10 @@ import { bodiesOf, startChat } from '../support/chat';
 import {
   A_POST,
   atOnce,
+  createReport,
   fillPosts,
   idsOf,
   readAll,
-  report,
   statusCounts,
   writePost,
 } from '../support/community';
@@ -41,7 +41,7 @@ describe('reporting', () => {
   });
 
   test('files the same report once, however often it is sent', async () => {
-    const filed = await atOnce(6, () => report(sam, 'profile', jo));
+    const filed = await atOnce(6, () => createReport(sam, 'profile', jo));
     expect(new Set(idsOf(filed)).size).toBe(1);
   });
 
@@ -60,7 +60,7 @@ describe('reporting', () => {
 
     expect((await attempt(jo, 'message', eighth)).status).toBe(404);
     expect((await attempt(moderator, 'message', eighth)).status).toBe(404);
-    await report(reader, 'message', eighth);
+    await createReport(reader, 'message', eighth);
 
     const [{ content, subject }] = await queue();
     expect([content.body, subject.id]).toEqual(['Line 8', marta.id]);
@@ -77,7 +77,7 @@ describe('reporting', () => {
 
 describe('the queue', () => {
   test('is for moderators alone, and not for a suspended one', async () => {
-    const { id } = await report(sam, 'profile', jo);
+    const { id } = await createReport(sam, 'profile', jo);
     for (const member of [sam, await backend.member({ is_moderator: true, suspended: true })]) {
       const replies = await Promise.all([
         member.get('/moderation/reports'),
@@ -91,9 +91,9 @@ describe('the queue', () => {
 
   test('groups reports by target, each with the content as it then was', async () => {
     const post = await writePost(jo);
-    await report(sam, 'post', post);
+    await createReport(sam, 'post', post);
     await jo.patch(`/posts/${post.id}`, { title: 'Nothing to see' });
-    await report(await backend.member({ displayName: 'Tom' }), 'post', post);
+    await createReport(await backend.member({ displayName: 'Tom' }), 'post', post);
     await jo.delete(`/posts/${post.id}`);
 
     expect(await queue()).toMatchObject([
@@ -112,8 +112,8 @@ describe('the queue', () => {
 
   test('puts safety first and then the longest waiting, across pages', async () => {
     const posts = await fillPosts(backend, jo, 45);
-    for (const post of posts) await report(sam, 'post', post);
-    await report(sam, 'post', posts[30], { category: 'safety' });
+    for (const post of posts) await createReport(sam, 'post', post);
+    await createReport(sam, 'post', posts[30], { category: 'safety' });
 
     const groups = await queue();
     expect(groups.map(({ targetId }) => targetId)).toEqual(
@@ -124,7 +124,7 @@ describe('the queue', () => {
 
   test('keeps a report about a moderator from that moderator', async () => {
     const accused = await backend.member({ is_moderator: true });
-    const { id } = await report(sam, 'profile', accused);
+    const { id } = await createReport(sam, 'profile', accused);
 
     expect(await readAll(accused, '/moderation/reports')).toEqual([]);
     expect((await accused.post(`/moderation/reports/${id}/dismiss`)).status).toBe(404);
@@ -133,8 +133,8 @@ describe('the queue', () => {
   });
 
   test('keeps a deleted member’s reported post, but not their name or bio', async () => {
-    await report(sam, 'post', await writePost(jo));
-    await report(sam, 'profile', jo);
+    await createReport(sam, 'post', await writePost(jo));
+    await createReport(sam, 'profile', jo);
     await backend.sql('delete from profiles where id = $1', [jo.id]);
 
     expect(await queue()).toMatchObject([{ targetType: 'post', state: 'shown', subject: null }]);

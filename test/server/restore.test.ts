@@ -9,8 +9,9 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
 import { createBackup, restoreBackup } from '../support/backup';
-import { callerFor } from '../support/callers';
-import { createFullAccount, requireSuccess, sharePet } from '../support/fullAccount';
+import { callerFor, requireSuccess } from '../support/callers';
+import { createSharedPet, sharePet } from '../support/circle';
+import { createFullAccount } from '../support/fullAccount';
 import { uploadPhoto } from '../support/photos';
 import { searchStoredData } from '../support/storedData';
 
@@ -37,13 +38,6 @@ async function restoreDatabase(backup) {
 async function listPetIds(server, { email }) {
   const { items } = await requireSuccess((await server.signIn(email)).get('/pets'));
   return items.map(({ id }) => id);
-}
-
-async function createSharedPet() {
-  const [owner, carer] = [await backend.member(), await backend.member()];
-  const pet = await owner.addPet();
-  await sharePet(owner, pet, carer);
-  return { owner, carer, pet };
 }
 
 test('a backup restored into an empty database serves the same data', async () => {
@@ -95,7 +89,7 @@ describe('afterRestore', () => {
   });
 
   test('replays a carer removal made after the backup', async () => {
-    const { owner, carer, pet } = await createSharedPet();
+    const { owner, carer, pet } = await createSharedPet(backend);
     const backup = await createBackup(backend);
     await requireSuccess(owner.delete(`/pets/${pet.id}/carers/${carer.id}`));
 
@@ -103,7 +97,7 @@ describe('afterRestore', () => {
   });
 
   test('does not replay a carer removal made before the backup', async () => {
-    const { owner, carer, pet } = await createSharedPet();
+    const { owner, carer, pet } = await createSharedPet(backend);
     await requireSuccess(owner.delete(`/pets/${pet.id}/carers/${carer.id}`));
     await sharePet(owner, pet, carer);
     const backup = await createBackup(backend);
@@ -112,7 +106,7 @@ describe('afterRestore', () => {
   });
 
   test('replays a pet deletion made after the backup', async () => {
-    const { owner, pet } = await createSharedPet();
+    const { owner, pet } = await createSharedPet(backend);
     const backup = await createBackup(backend);
     await requireSuccess(owner.delete(`/pets/${pet.id}`));
 
@@ -120,7 +114,7 @@ describe('afterRestore', () => {
   });
 
   test('replays an ownership transfer before the previous owner’s deletion', async () => {
-    const { owner, carer, pet } = await createSharedPet();
+    const { owner, carer, pet } = await createSharedPet(backend);
     const backup = await createBackup(backend);
     await requireSuccess(owner.put(`/pets/${pet.id}/owner`, { memberId: carer.id }));
     await requireSuccess(owner.delete('/me'));

@@ -43,14 +43,30 @@ export function callerFor(url, token) {
   return { call, ...Object.fromEntries(methods) };
 }
 
+/** Resolves to the response body. Throws unless the status is `expectedStatus`, or any 2xx by default. */
+export async function requireSuccess(request, expectedStatus) {
+  const { status, body } = await request;
+  const isExpected = expectedStatus ? status === expectedStatus : status < 300;
+  if (isExpected) return body;
+  throw new Error(
+    `Expected status ${expectedStatus ?? '2xx'}, got ${status} with body ${JSON.stringify(body)}`,
+  );
+}
+
+/** Returns the undeleted records of `kind` in a full pull by `member`. */
+export async function pullRecords(member, kind) {
+  const { changes } = await requireSuccess(member.post('/sync', {}));
+  return changes
+    .filter((change) => change.kind === kind && !change.record.deletedAt)
+    .map(({ record }) => record);
+}
+
 export function memberFor(url, { token, profile }) {
   const caller = callerFor(url, token);
 
   /** Writes a synced record that must be accepted, and returns it. */
-  async function write(path, content) {
-    const { status, body } = await caller.put(path, { updatedAt: stamp(), ...content });
-    if (status !== 200) throw new Error(`PUT ${path}: ${status} ${JSON.stringify(body)}`);
-    return body;
+  function write(path, content) {
+    return requireSuccess(caller.put(path, { updatedAt: stamp(), ...content }), 200);
   }
 
   return {

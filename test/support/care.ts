@@ -1,6 +1,11 @@
 import { homeMoment } from '@sunpatch/rules/care/homeClock';
+import { pathOf } from '@sunpatch/rules/sync/kinds';
 import { randomUUID } from 'node:crypto';
 
+import { stamp } from './callers';
+import { addCarer } from './circle';
+
+// No dose is due before a medicine's creation time, so it predates every test date.
 const MEDICINE_CREATED_AT = '2020-01-01T00:00:00.000Z';
 
 export const buildSchedule = (overrides = {}) => ({
@@ -49,16 +54,8 @@ export function addDose(member, medicine, day, dueTime, overrides) {
   return member.write(`/pets/${petId}/doses/${day}/${id}`, content);
 }
 
-export async function createInvite(owner, pet) {
-  return (await owner.post(`/pets/${pet.id}/invites`)).body;
-}
-
-export async function addCarer(backend, owner, pet, displayName = 'Alex') {
-  const carer = await backend.member({ displayName });
-  const { code } = await createInvite(owner, pet);
-  const { status } = await carer.post('/invites/accept', { code });
-  if (status !== 200) throw new Error(`POST /invites/accept returned status ${status}`);
-  return carer;
+export function deleteDose(member, dose) {
+  return member.delete(`${pathOf('dose', dose)}?updatedAt=${stamp()}`);
 }
 
 /** Returns a time zone whose current hour is 12, so that 08:00 is past and 20:00 is future. */
@@ -88,10 +85,4 @@ export async function createCircleFixture(backend) {
   return { ...fixture, carer: await addCarer(backend, fixture.owner, fixture.pet) };
 }
 
-/** Returns the undeleted records of `kind` in a full pull by `member`. */
-export async function pullRecords(member, kind) {
-  const { changes } = (await member.post('/sync', {})).body;
-  return changes
-    .filter((change) => change.kind === kind && !change.record.deletedAt)
-    .map(({ record }) => record);
-}
+export { addCarer };

@@ -1,3 +1,5 @@
+import { requireSuccess } from './callers';
+
 export const A_POST = {
   type: 'experience',
   condition: 'cancer',
@@ -5,20 +7,19 @@ export const A_POST = {
   body: 'We sat in the garden until the sun moved on.',
 };
 
-async function made(reply) {
-  const { status, body } = await reply;
-  if (status !== 201) throw new Error(`Refused: ${status} ${JSON.stringify(body)}`);
-  return body;
-}
+/** Sends `POST /posts` with `A_POST` as the defaults for `fields`, and returns the response. */
+export const submitPost = (member, fields) => member.post('/posts', { ...A_POST, ...fields });
 
-/** Each of these must be accepted, and resolves to what it made. */
-export const writePost = (member, post) => made(member.post('/posts', { ...A_POST, ...post }));
+// These three require status 201, and resolve to the created resource.
+export const writePost = (member, fields) => requireSuccess(submitPost(member, fields), 201);
 
 export const writeComment = (member, post, body = 'Thinking of you both.') =>
-  made(member.post(`/posts/${post.id}/comments`, { body }));
+  requireSuccess(member.post(`/posts/${post.id}/comments`, { body }), 201);
 
-export const report = (member, targetType, { id }, more) =>
-  made(member.post('/reports', { targetType, targetId: id, reason: 'Unkind', ...more }));
+export function createReport(reporter, targetType, target, fields) {
+  const report = { targetType, targetId: target.id, reason: 'Unkind', ...fields };
+  return requireSuccess(reporter.post('/reports', report), 201);
+}
 
 /** Posts past the daily limit, "Note 1" onwards, with Note 1 the newest. */
 export function fillPosts(
@@ -66,3 +67,5 @@ export const atOnce = (count, call) =>
 export function clearCommunity(backend) {
   return backend.sql('delete from moderator_actions; delete from reports; delete from posts');
 }
+
+export { createReport as report };

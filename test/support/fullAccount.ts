@@ -1,24 +1,12 @@
 import { pathOf } from '@sunpatch/rules/sync/kinds';
 import { randomBytes } from 'node:crypto';
 
-import { scoresOf } from './callers';
+import { requireSuccess, scoresOf } from './callers';
+import { sharePet } from './circle';
+import { createReport, writeComment, writePost } from './community';
 import { uploadPhoto } from './photos';
 import { buildSampleContent, buildSampleKey, SAMPLE_DAY, WRITABLE_KINDS } from './sampleRecords';
 import { connectSocket } from './sockets';
-
-/** Resolves to the response body, and throws unless the status is 2xx. */
-export async function requireSuccess(request) {
-  const { status, body } = await request;
-  if (status >= 300)
-    throw new Error(`Expected a 2xx status, got ${status}: ${JSON.stringify(body)}`);
-  return body;
-}
-
-/** Makes the existing member `carer` a carer of `pet`. */
-export async function sharePet(owner, pet, carer) {
-  const { code } = await requireSuccess(owner.post(`/pets/${pet.id}/invites`, {}));
-  await requireSuccess(carer.post('/invites/accept', { code }));
-}
 
 /** `createText(label)` returns text that starts with the random `prefix`, and appends it to `texts`. */
 function createTextFactory() {
@@ -31,23 +19,11 @@ function createTextFactory() {
   return { prefix, texts, createText };
 }
 
-export function createPost(author, title, fields) {
-  const post = { type: 'experience', condition: 'arthritis', title, body: title.repeat(3) };
-  return requireSuccess(author.post('/posts', { ...post, ...fields }));
-}
-
-function createReport(reporter, targetType, target, reason) {
-  return requireSuccess(reporter.post('/reports', { targetType, targetId: target.id, reason }));
-}
-
 async function sendMessage(backend, sender, recipient, body) {
   const request = sender.post('/conversations', { memberId: recipient.id });
   const conversation = await requireSuccess(request);
   const socket = await connectSocket(backend.url, sender);
-  const { data } = await socket.emitWithAck('message:send', {
-    conversationId: conversation.id,
-    body,
-  });
+  const { data } = await socket.say(conversation, body);
   socket.close();
   return data;
 }
@@ -71,14 +47,17 @@ async function addPrivateRecords({ member, friend, photoKeys }, createText) {
 
 async function addPublicRecords(backend, account, createText) {
   const { member, friend, stranger, photoKeys, sharedPet } = account;
-  const post = await createPost(member, createText('post'), {
+  const post = await writePost(member, {
+    title: createText('post title'),
+    body: createText('post body'),
     photoKeys: [photoKeys.post],
     petId: sharedPet.id,
   });
-  const friendPost = await createPost(friend, 'Written by Marta: post');
-  const comment = await requireSuccess(
-    member.post(`/posts/${friendPost.id}/comments`, { body: createText('comment') }),
-  );
+  const friendPost = await writePost(friend, {
+    title: 'Written by Marta: post',
+    body: 'Written by Marta: post body',
+  });
+  const comment = await writeComment(member, friendPost, createText('comment'));
   await requireSuccess(member.put(`/posts/${friendPost.id}/reactions/thank_you`));
   await requireSuccess(stranger.put(`/posts/${friendPost.id}/reactions/thank_you`));
   const message = await sendMessage(backend, member, friend, createText('message'));
@@ -87,9 +66,11 @@ async function addPublicRecords(backend, account, createText) {
 }
 
 async function addModerationRecords({ member, friend, stranger, post, friendMessage }, createText) {
-  await createReport(member, 'message', friendMessage, createText('report'));
-  await createReport(stranger, 'post', post, 'Written by Tom: report');
-  const profileReport = await createReport(stranger, 'profile', member, 'Written by Tom: report');
+  await createReport(member, 'message', friendMessage, { reason: createText('report') });
+  await createReport(stranger, 'post', post, { reason: 'Written by Tom: report' });
+  const profileReport = await createReport(stranger, 'profile', member, {
+    reason: 'Written by Tom: report',
+  });
   await requireSuccess(friend.post(`/moderation/reports/${profileReport.id}/dismiss`));
   await requireSuccess(stranger.put(`/blocks/${member.id}`));
   await requireSuccess(member.put(`/blocks/${stranger.id}`));
@@ -141,3 +122,5 @@ export async function createFullAccount(backend) {
     ],
   };
 }
+
+export { requireSuccess };

@@ -1,18 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { scoresOf } from './callers';
-
-const DAILY_SCHEDULE = {
-  repeat: 'daily',
-  times: ['08:00'],
-  weekdays: [],
-  everyDays: null,
-  endsOn: null,
-  stopped: false,
-};
-
-// No dose is due before a medicine's creation time, so it predates every test date.
-const MEDICINE_CREATED_AT = '2020-01-01T00:00:00.000Z';
+import { addMedicine } from './care';
 
 /** Creates a member with one pet, and returns helpers that write the pet's records through the API. */
 export async function createPetOwner(backend, petFields) {
@@ -30,12 +19,6 @@ export async function createPetOwner(backend, petFields) {
     addAssessment: (day, score, { note, ...scoreOverrides } = {}) =>
       member.logDay(pet, day, scoresOf(score, scoreOverrides), note),
     addMedicine: ({ name, amount = null, ...schedule }) =>
-      addRecord('medicines', {
-        name,
-        amount,
-        earlier: [],
-        schedule: { ...DAILY_SCHEDULE, ...schedule },
-        updatedAt: MEDICINE_CREATED_AT,
-      }),
+      addMedicine(member, pet, { times: ['08:00'], ...schedule }, { name, amount }),
   };
 }

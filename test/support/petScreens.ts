@@ -20,11 +20,3 @@ export function waitForPhotos(page) {
 export function denyPhotoPermission(page) {
   return page.evaluate(() => localStorage.setItem('sunpatch-dev/photo-access', 'refused'));
 }
-
-/** Returns the non-deleted records of `kind` that the server syncs to `member`. */
-export async function fetchRecords(member, kind) {
-  const { changes } = (await member.post('/sync', {})).body;
-  return changes
-    .filter((change) => change.kind === kind && !change.record.deletedAt)
-    .map((change) => change.record);
-}

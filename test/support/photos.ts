@@ -1,4 +1,8 @@
+import { sweepPhotos } from '@sunpatch/server/features/photos/remove';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+
+import { requireSuccess } from './callers';
 
 export function drawPhoto({ width = 64, height = 48, colour = '#d9a066' } = {}) {
   return sharp({ create: { width, height, channels: 3, background: colour } })
@@ -15,9 +19,22 @@ export function photoForm(bytes, fields = {}) {
 
 /** Uploads a photo that must be accepted, and returns its key. */
 export async function uploadPhoto(member, bytes) {
-  const { status, body } = await member.post('/media', photoForm(bytes ?? (await drawPhoto())));
-  if (status !== 201) throw new Error(`POST /media: ${status} ${JSON.stringify(body)}`);
-  return body.key;
+  const form = photoForm(bytes ?? (await drawPhoto()));
+  const { key } = await requireSuccess(member.post('/media', form), 201);
+  return key;
+}
+
+export async function addPhotoMemory(member, pet, fields = {}) {
+  const path = `/pets/${pet.id}/memories/${randomUUID()}`;
+  const photoKey = await uploadPhoto(member);
+  await member.write(path, { kind: 'photo', photoKey, ...fields });
+  return { path, photoKey };
+}
+
+/** Runs the photo sweep as if `interval`, a PostgreSQL interval, had elapsed. */
+export async function runSweepAfter(backend, interval, parts = backend.parts) {
+  await backend.sql('update media set kept_until = kept_until - $1::interval', [interval]);
+  await sweepPhotos.run(parts);
 }
 
 /** Presses a button that opens the photo library, and chooses these files. */

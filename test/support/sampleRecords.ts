@@ -1,10 +1,12 @@
-import { KIND_NAMES, rulesOf } from '@sunpatch/rules/sync/kinds';
+import { KIND_NAMES, pathOf, rulesOf } from '@sunpatch/rules/sync/kinds';
 import { randomUUID } from 'node:crypto';
 
-import { scoresOf } from './callers';
+import { scoresOf, stamp } from './callers';
+import { buildSchedule } from './care';
 
 export const SAMPLE_DAY = '2024-03-05';
 const SAMPLE_INSTANT = `${SAMPLE_DAY}T09:00:00.000Z`;
+const SAMPLE_MEDICINE_ID = randomUUID();
 
 /** The synced kinds that a client can PUT. `pet` is first, and parents precede their children. */
 export const WRITABLE_KINDS = KIND_NAMES.filter((kind) => !rulesOf(kind).serverWritten);
@@ -57,19 +59,12 @@ export function buildSampleContent(
     pin: () => ({}),
     medicine: () => ({
       name: nextText(),
-      schedule: {
-        repeat: 'daily',
-        times: ['08:00'],
-        weekdays: [],
-        everyDays: null,
-        startsOn: SAMPLE_DAY,
-        endsOn: null,
-        stopped: false,
-      },
+      amount: createText('amount'),
+      schedule: buildSchedule(),
       earlier: [],
     }),
     dose: () => ({
-      medicineId: randomUUID(),
+      medicineId: SAMPLE_MEDICINE_ID,
       name: nextText(),
       outcome: 'given',
       at: SAMPLE_INSTANT,
@@ -86,4 +81,10 @@ export function buildSampleContent(
   };
   if (!builders[kind]) throw new Error(`No sample content is defined for kind "${kind}"`);
   return builders[kind]();
+}
+
+/** Sends a PUT of a new sample record of `kind` for `pet`, and returns the response. */
+export function putRecord(member, pet, kind, { day = SAMPLE_DAY, ...overrides } = {}) {
+  const path = pathOf(kind, { petId: pet.id, day, id: randomUUID() });
+  return member.put(path, { ...buildSampleContent(kind), updatedAt: stamp(), ...overrides });
 }

@@ -6,8 +6,8 @@ import { afterAll, expect, test } from 'vitest';
 import { startBackend } from '../support/backend';
 import { createBackup, restoreBackup } from '../support/backup';
 import { memberFor, scoresOf } from '../support/callers';
+import { sharePet } from '../support/circle';
 import { openDevice } from '../support/device';
-import { sharePet } from '../support/fullAccount';
 import { uploadPhoto } from '../support/photos';
 import {
   buildSampleContent,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { A_POST, report, writeComment, writePost } from '../community';
-import { requireSuccess } from '../fullAccount';
+import { requireSuccess } from '../callers';
+import { A_POST, createReport, writeComment, writePost } from '../community';
 import { AUTHOR_WRITE, MEMBER_READ, MEMBER_WRITE, MODERATOR_READ, MODERATOR_WRITE } from './access';
 import { createMember } from './scenario';
 
@@ -19,7 +19,7 @@ async function buildBlockRequest({ backend }) {
 }
 
 async function createPostReport({ backend, owner }) {
-  return report(await createMember(backend), 'post', await writePost(owner));
+  return createReport(await createMember(backend), 'post', await writePost(owner));
 }
 
 export const COMMUNITY_ROUTES = [

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { requireSuccess } from '../callers';
 import { fillConversation } from '../chat';
-import { requireSuccess } from '../fullAccount';
 import { MEMBER_READ, MEMBER_WRITE, OK, OWNER_READ } from './access';
 import { createMember } from './scenario';
 

@@ -1,5 +1,5 @@
-import { scoresOf } from '../callers';
-import { requireSuccess, sharePet } from '../fullAccount';
+import { requireSuccess, scoresOf } from '../callers';
+import { sharePet } from '../circle';
 import { drawPhoto, photoForm, uploadPhoto } from '../photos';
 import { SAMPLE_DAY } from '../sampleRecords';
 import { CIRCLE_READ, MEMBER_READ, MEMBER_WRITE, OK, PET_OWNER_WRITE } from './access';

@@ -2,8 +2,8 @@ import { findOrCreateMember } from '@sunpatch/server/features/accounts/members';
 import { beginSession } from '@sunpatch/server/features/accounts/sessions';
 import { randomUUID } from 'node:crypto';
 
-import { memberFor } from '../callers';
-import { requireSuccess, sharePet } from '../fullAccount';
+import { memberFor, requireSuccess } from '../callers';
+import { sharePet } from '../circle';
 import { connectSocket } from '../sockets';
 import { OK } from './access';
 
