@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Copy } from '@/components/common/Copy';
@@ -9,19 +8,20 @@ import { GlyphButton } from '@/components/common/GlyphButton';
 import { Inline } from '@/components/layout/Stack';
 import { corner, leastHeight, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Overlay } from './Overlay';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 
 /**
- * A bottom sheet, open for as long as it is rendered. Its children are drawn in a portal, a beat
- * after their parent: keep the state of a text field in a component inside the sheet.
+ * A bottom sheet, open while it is mounted. `children` render in a portal, one commit after their
+ * parent, so keep the state of a text field in a component inside the sheet.
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height - insets.top - space.wide;
 
   return (

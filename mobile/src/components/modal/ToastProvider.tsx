@@ -7,53 +7,56 @@ import { Copy } from '@/components/common/Copy';
 import { corner, leastHeight } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { typeface } from '@/constants/typeScale';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { ToastContext } from '@/hooks/useToast';
 import type { ShowToast, ToastAction } from '@/hooks/useToast';
 import { refusalOf } from '@/utils/refusalOf';
 
 type Toast = { serial: number; message: string; action?: ToastAction };
 
-const SHOWN_MS = 7_000;
+const DURATION_MS = 7_000;
 
 export function ToastProvider({
   first,
   children,
 }: PropsWithChildren<{ first?: string }>): ReactNode {
   const [toast, setToast] = useState<Toast | null>(first ? { serial: 0, message: first } : null);
-  const show = useCallback<ShowToast>((message, action) => {
+  // The window is not resized for the keyboard, which would cover a toast at a fixed offset.
+  const keyboardHeight = useKeyboardHeight();
+  const showToast = useCallback<ShowToast>((message, action) => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-    setToast((last) => ({ serial: (last?.serial ?? 0) + 1, message, action }));
+    setToast((previous) => ({ serial: (previous?.serial ?? 0) + 1, message, action }));
   }, []);
 
-  async function act(action: ToastAction): Promise<void> {
+  async function runAction(action: ToastAction): Promise<void> {
     try {
       await action.onPress();
     } catch (error) {
-      show(refusalOf(error).message);
+      showToast(refusalOf(error).message);
     }
   }
 
   const action = toast?.action;
   return (
-    <ToastContext value={show}>
+    <ToastContext value={showToast}>
       {children}
       {toast && (
         <Snackbar
           key={toast.serial}
           visible
           role="status"
-          duration={SHOWN_MS}
-          onDismiss={() => setToast((shown) => (shown === toast ? null : shown))}
+          duration={DURATION_MS}
+          onDismiss={() => setToast((current) => (current === toast ? null : current))}
           action={
             action && {
               label: action.label,
               labelStyle: styles.actionLabel,
               contentStyle: styles.action,
-              onPress: () => void act(action),
+              onPress: () => void runAction(action),
             }
           }
-          wrapperStyle={styles.place}
+          wrapperStyle={{ bottom: keyboardHeight + leastHeight.tabBar }}
           style={[styles.toast, !action && styles.passive]}
         >
           <Copy color={palette.page}>{toast.message}</Copy>
@@ -64,7 +67,6 @@ export function ToastProvider({
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: leastHeight.tabBar },
   toast: { borderRadius: corner.card },
   passive: { pointerEvents: 'none' },
   action: { minHeight: leastHeight.touch },
