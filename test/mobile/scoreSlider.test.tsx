@@ -10,9 +10,9 @@ function Appetite() {
   return <ScoreSlider label="Appetite" score={score} onChange={setScore} />;
 }
 
-test('a screen reader that raises appetite from 7 hears “8 out of 10”', () => {
+test('the increment action changes the accessibility value from 7 to 8', () => {
   renderPart(<Appetite />);
-  const slider = screen.getByRole('slider', { name: 'Appetite' });
+  const slider = screen.getByRole('adjustable', { name: 'Appetite' });
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(slider).toHaveAccessibilityValue({ now: 8, text: '8 out of 10' });
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { AccessibilityProps, KeyEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -17,7 +17,7 @@ export type TouchProps = AccessibilityProps & {
   children: ReactNode | ((busy: boolean) => ReactNode);
 };
 
-/** What every control is built on: a thumb's size, a pressed state, and a lock against double taps. */
+/** The base of every control: a minimum target size, a pressed state and a double-tap lock. */
 export function Touch({
   role = 'button',
   onPress,
@@ -27,9 +27,11 @@ export function Touch({
   ...rest
 }: TouchProps): ReactNode {
   const { run, busy } = useAction(onPress);
+  // React Native maps `tab` to no iOS trait, so VoiceOver would announce it as static text.
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
 
-  // A browser presses only plain buttons with the space bar.
-  function pressWithSpace(event: KeyEvent): void {
+  // react-native-web handles the space key only when `role` is `button`.
+  function handleKeyDown(event: KeyEvent): void {
     if (event.nativeEvent.key !== ' ' || role === 'button' || disabled) return;
     event.preventDefault();
     run();
@@ -39,13 +41,13 @@ export function Touch({
     <TouchableRipple
       {...rest}
       borderless
-      role={role}
+      role={platformRole}
       aria-busy={busy}
       aria-disabled={disabled}
       disabled={disabled}
       rippleColor={palette.pressed}
       onPress={run}
-      onKeyDown={pressWithSpace}
+      onKeyDown={handleKeyDown}
       style={[styles.touch, style, disabled && styles.disabled]}
     >
       <>{typeof children === 'function' ? children(busy) : children}</>

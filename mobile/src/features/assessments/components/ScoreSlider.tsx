@@ -23,15 +23,15 @@ const KEY_STEPS: Record<string, number> = {
 };
 const KEY_SCORES: Record<string, number> = { Home: 0, End: TOP_SCORE };
 
-/** A score from 0 to 10. It starts blank, and the first step either way lands in the middle. */
+/** A score from 0 to 10. While `score` is undefined, a step in either direction sets `MIDDLE`. */
 export function ScoreSlider({ label, score, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const step = (by: number): void =>
-    onChange(score === undefined ? MIDDLE : Math.min(TOP_SCORE, Math.max(0, score + by)));
+  const adjustScore = (delta: number): void =>
+    onChange(score === undefined ? MIDDLE : Math.min(TOP_SCORE, Math.max(0, score + delta)));
 
-  function handleKey(event: KeyEvent): void {
+  function handleKeyDown(event: KeyEvent): void {
     const { key } = event.nativeEvent;
-    if (key in KEY_STEPS) step(KEY_STEPS[key]!);
+    if (key in KEY_STEPS) adjustScore(KEY_STEPS[key]!);
     else if (key in KEY_SCORES) onChange(KEY_SCORES[key]!);
     else return;
     event.preventDefault();
@@ -44,12 +44,13 @@ export function ScoreSlider({ label, score, onChange }: Props): ReactNode {
         glyph="remove"
         size={glyphSize.medium}
         label={t('assessment.lower', { item: label })}
-        onPress={() => step(-1)}
+        onPress={() => adjustScore(-1)}
       />
-      {/* The native slider speaks in percentages and can't be blank, so this view speaks for it. */}
+      {/* This view is the accessibility element: `Slider` reports a percentage and has no unset state. */}
       <View
         accessible
-        role="slider"
+        // `role="slider"` sets no iOS trait, which leaves VoiceOver's swipe actions disabled.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuemin={0}
@@ -60,9 +61,9 @@ export function ScoreSlider({ label, score, onChange }: Props): ReactNode {
         }
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+          adjustScore(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
-        onKeyDown={handleKey}
+        onKeyDown={handleKeyDown}
         style={styles.track}
       >
         <View aria-hidden>
@@ -87,7 +88,7 @@ export function ScoreSlider({ label, score, onChange }: Props): ReactNode {
         glyph="add"
         size={glyphSize.medium}
         label={t('assessment.raise', { item: label })}
-        onPress={() => step(1)}
+        onPress={() => adjustScore(1)}
       />
     </Inline>
   );

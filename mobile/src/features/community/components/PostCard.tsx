@@ -31,7 +31,8 @@ type CounterProps = { glyph: GlyphName; text: string; isActive?: boolean; label?
 function Counter({ glyph, text, isActive, label }: CounterProps): ReactNode {
   const color = isActive ? palette.link : palette.quiet;
   return (
-    <Inline gap="tight" role={label ? 'img' : undefined} aria-label={label}>
+    // Without `collapsable`, the native renderer flattens this view and drops `label`.
+    <Inline gap="tight" collapsable={false} role={label ? 'img' : undefined} aria-label={label}>
       <Glyph name={glyph} size={glyphSize.small} color={color} />
       <Copy variant="small" color={color}>
         {text}

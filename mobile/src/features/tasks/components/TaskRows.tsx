@@ -79,7 +79,8 @@ export function TaskCard({ task }: Props): ReactNode {
         <Inline wrap style={styles.compactRow}>
           {details.length > 0 && <Copy variant="small">{details.join(' · ')}</Copy>}
           {remind && dueAt !== null && !done && (
-            <View role="img" aria-label={t('tasks.reminds')}>
+            // Without `collapsable`, the native renderer flattens this view and drops its label.
+            <View collapsable={false} role="img" aria-label={t('tasks.reminds')}>
               <Glyph name="alarm-outline" size={glyphSize.small} color={palette.link} />
             </View>
           )}
