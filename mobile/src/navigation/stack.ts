@@ -4,5 +4,9 @@ import type { StackRoutes } from '@/types/routes';
 
 export const RootStack = createNativeStackNavigator<StackRoutes>();
 
-// Each page draws its own header.
-export const STACK_OPTIONS = { headerShown: false };
+export const STACK_OPTIONS = {
+  // Each screen renders its own `PageHeader`.
+  headerShown: false,
+  // The default on iOS 26 is true, so a drag that misses a slider's thumb would pop the screen.
+  fullScreenGestureEnabled: false,
+};
