@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { MeasureKind } from '@sunpatch/rules/care/kinds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { ChoiceChip } from '@/components/common/ChoiceChip';
 import { Copy } from '@/components/common/Copy';
 import { Waiting } from '@/components/common/Waiting';
 import { Inline, Stack } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
 
@@ -32,9 +32,6 @@ const GLYPHS = {
   breathing: 'moon-outline',
   symptom: 'document-text-outline',
 } as const;
-
-// A new entry goes at the head, which the list's default would keep out of view.
-const UNANCHORED = { disabled: true };
 
 export function HistoryList<Kind extends MeasureKind>({
   pet,
@@ -65,12 +62,11 @@ export function HistoryList<Kind extends MeasureKind>({
 
   if (!ready) return <Waiting />;
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       data={entries}
       keyExtractor={({ day, id }) => day + id}
       renderItem={({ item }) => <EntryRow pet={pet} kind={kind} entry={item} {...wordsOf(item)} />}
-      maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Stack gap="card">

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { compareText } from '@sunpatch/rules/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { Card } from '@/components/common/Card';
 import { PendingTag } from '@/components/common/PendingTag';
 import { Tag } from '@/components/common/Tag';
 import { ToggleRow } from '@/components/common/ToggleRow';
-import { ListCell } from '@/components/layout/ListCell';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
 import { useRecords } from '@/sync';
@@ -67,18 +66,15 @@ export function DateList({ pet }: { pet: HeldPet }): ReactNode {
   items.sort((a, b) => compareText(a.date, b.date));
 
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       data={items}
-      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <DateCard {...item} />
         </View>
       )}
-      // Scroll anchoring would hide a milestone inserted at index 0.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={
         <>
           {passedOn !== null && (

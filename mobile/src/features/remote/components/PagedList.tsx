@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { Waiting } from '@/components/common/Waiting';
-import { ListCell } from '@/components/layout/ListCell';
 import { Stack } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import { useAction } from '@/hooks/useAction';
 import { useMemberSelector } from '@/services/store';
@@ -39,9 +38,6 @@ type Props<Item> = {
   onRefresh?: () => unknown;
   bottomPadding?: number;
 };
-
-// FlashList's default keeps the scroll position, which would leave prepended rows off screen.
-const SHOW_PREPENDED_ROWS = { disabled: true };
 
 const Separator = (): ReactNode => <View style={styles.separator} />;
 
@@ -83,20 +79,17 @@ export function PagedList<Item extends { id: string }>({
           <ConnectionCallout error={error} onRetry={onRetry} />
         </ScrollView>
       )}
-      <FlashList
+      <VirtualList
         {...listProps}
         tabIndex={0}
         data={items}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReachedThreshold={2}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         contentContainerStyle={{ paddingHorizontal: space.side, paddingBottom: bottomPadding }}
-        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           header ? (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { groupTasks, TASK_GROUPS } from '@sunpatch/rules/plan/tasks';
 import type { TaskGroup } from '@sunpatch/rules/plan/tasks';
 import { useMemo } from 'react';
@@ -10,7 +9,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Copy } from '@/components/common/Copy';
-import { ListCell } from '@/components/layout/ListCell';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import { FirstSyncGate } from '@/features/syncStatus';
 import { useMinute } from '@/hooks/useClock';
@@ -20,9 +19,6 @@ import type { SavedTask } from '../hooks/useTasks';
 import { TaskCard } from './TaskRows';
 
 type ListItem = TaskGroup | SavedTask;
-
-// With anchoring, the viewport would follow a completed task down to the `done` group.
-const SCROLL_ANCHORING = { disabled: true };
 
 function GroupHeading({ group }: { group: TaskGroup }): ReactNode {
   const { t } = useTranslation();
@@ -65,13 +61,11 @@ export function TaskList(): ReactNode {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={<ActionButton {...addAction} glyph="add" style={styles.addButton} />}
       contentContainerStyle={styles.list}
     />
