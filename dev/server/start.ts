@@ -70,13 +70,18 @@ function startExpo(): void {
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
 }
 
-function printWhereToGo(): void {
-  const lan = Object.values(networkInterfaces())
+function printInstructions(): void {
+  const lanInterface = Object.values(networkInterfaces())
     .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal);
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
   console.log(`\nIn a browser:  http://localhost:${APP_PORT}`);
-  if (lan)
-    console.log(`On a phone:    exp://${lan.address}:${APP_PORT} in Expo Go, on the same network`);
+  if (lanInterface) {
+    const expoGoUrl = `exp://${lanInterface.address}:${APP_PORT}`;
+    console.log(`On a phone:    ${expoGoUrl} in Expo Go, on the same network`);
+    // Expo Go on an iPhone rejects the anonymous manifest that Expo CLI serves in offline mode.
+    console.log('               For an iPhone, log in to one account in Expo Go and with');
+    console.log('               `npx expo login`, then run `EXPO_OFFLINE=0 npm run dev`.');
+  }
   console.log('\nSign in with any address, or as a sample member. Codes appear here.');
   for (const { email, about } of Object.values(SAMPLE_MEMBERS))
     console.log(`  ${email.padEnd(22)} ${about}`);
@@ -87,7 +92,7 @@ try {
   await assertPortIsFree(API_PORT, 'PORT');
   await assertPortIsFree(APP_PORT, 'APP_PORT');
   await startApi();
-  printWhereToGo();
+  printInstructions();
   startExpo();
 } catch (error) {
   console.error(`Sunpatch could not start: ${rootFault(error).message}`);
