@@ -37,6 +37,43 @@ const zones = [
 
 const BY_PATH = 'Import each part by its own path: the whole package is too large for the app.';
 
+const NOT_ON_HERMES = 'Hermes, the JavaScript engine on phones, does not provide it.';
+
+// A browser and Node.js have these, so neither tsc nor the browser tests report them.
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'FinalizationRegistry',
+      'Iterator',
+      'crypto',
+      'document',
+      'indexedDB',
+      'localStorage',
+      'location',
+      'navigator',
+      'sessionStorage',
+      'window',
+    ].map((name) => ({ name, message: NOT_ON_HERMES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'RegExp', property: 'escape' },
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    ].map((restriction) => ({ ...restriction, message: NOT_ON_HERMES })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag. Use `u`.' },
+  ],
+};
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'mobile/android', 'mobile/ios', 'test-results']),
   expo,
@@ -67,6 +104,7 @@ export default defineConfig([
       ],
     },
   },
+  { files: ['{rules,mobile}/src/**'], rules: HERMES_RULES },
   {
     files: ['rules/**'],
     rules: {

@@ -23,7 +23,7 @@ export default {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/mobile'],
-    setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/jestSetup.ts'],
     testMatch: ['**/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
     transform: {
