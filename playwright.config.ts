@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './test/support/chromium';
+import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: WORKER_COUNT,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
