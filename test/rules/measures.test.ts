@@ -5,22 +5,34 @@ import {
   weightSeries,
 } from '@sunpatch/rules/care/measures';
 import { shiftDay } from '@sunpatch/rules/days';
-import { readTypedNumber } from '@sunpatch/rules/input/typedNumber';
+import { parseNumberCandidates } from '@sunpatch/rules/input/typedNumber';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 const buildEntry = (at, content) => ({ id: at, day: at.slice(0, 10), at, ...content });
 
-describe('readTypedNumber', () => {
+describe('parseNumberCandidates', () => {
   test.each(['4.2', '4,2', ' 4,20 ', '04.2', '４．２', '４，２'])('parses %j as 4.2', (input) => {
-    expect(readTypedNumber(input)).toBe(4.2);
+    expect(parseNumberCandidates(input)).toEqual([4.2]);
   });
 
   test.each(['', '.', '4 2', '4,2,1', '1,200.5', '-4', '4e2', '0x10', '9 lb', 'Infinity'])(
-    'returns NaN for %j',
-    (input) => expect(readTypedNumber(input)).toBeNaN(),
+    'returns no candidate for %j',
+    (input) => expect(parseNumberCandidates(input)).toEqual([]),
   );
+
+  test.each(['1,200', '1.200'])('returns the decimal and the grouped value of %j', (input) => {
+    expect(parseNumberCandidates(input)).toEqual([1.2, 1200]);
+  });
+
+  test('omits a grouped value above max', () => {
+    expect(parseNumberCandidates('4,250', 3000)).toEqual([4.25]);
+  });
+
+  test('treats a separator after a leading zero as a decimal mark', () => {
+    expect(parseNumberCandidates('0,085')).toEqual([0.085]);
+  });
 });
 
 test('weightSeries converts every point to the unit of the newest entry in the range', () => {

@@ -36,8 +36,8 @@ export type DoseOutcome = (typeof DOSE_OUTCOMES)[number];
 export type MeasureKind = (typeof MEASURE_KINDS)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
-const LEAST_WEIGHT = 0.001;
-const MOST_WEIGHT = 3_000;
+const MIN_WEIGHT = 0.001;
+export const MAX_WEIGHT = 3_000;
 const MOST_BREATHS = 300;
 const WEIGHT_PROBLEM = 'Please enter a weight above 0 and up to 3000, such as 4.2.';
 
@@ -90,8 +90,8 @@ export const careKinds = {
     key: entryKey,
     content: object({
       value: number()
-        .min(LEAST_WEIGHT, WEIGHT_PROBLEM)
-        .max(MOST_WEIGHT, WEIGHT_PROBLEM)
+        .min(MIN_WEIGHT, WEIGHT_PROBLEM)
+        .max(MAX_WEIGHT, WEIGHT_PROBLEM)
         .required(WEIGHT_PROBLEM),
       unit: choice(WEIGHT_UNITS),
       at: instant(),

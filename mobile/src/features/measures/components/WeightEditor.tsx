@@ -1,5 +1,5 @@
 import { compareEntries } from '@sunpatch/rules/care/doses';
-import { WEIGHT_UNITS } from '@sunpatch/rules/care/kinds';
+import { MAX_WEIGHT, WEIGHT_UNITS } from '@sunpatch/rules/care/kinds';
 import type { WeightUnit } from '@sunpatch/rules/care/kinds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +23,19 @@ function useUsualUnit(petId: string): WeightUnit {
 export function WeightEditor({ pet, entry }: EditorProps<'weight'>): ReactNode {
   const { t } = useTranslation();
   const usualUnit = useUsualUnit(pet.id);
-  const reading = { value: entry?.value ?? null, unit: entry?.unit ?? usualUnit };
-  const editor = useMeasureForm('weight', { pet, entry }, reading);
+  const initialValues = { value: entry?.value ?? null, unit: entry?.unit ?? usualUnit };
+  const editor = useMeasureForm('weight', { pet, entry }, initialValues);
   const { control } = editor.form;
 
   return (
     <EntryPage {...editor} pet={pet} title={t('measures.weight.of', { name: pet.name })}>
-      <NumberField decimal control={control} name="value" label={t('measures.weight.name')} />
+      <NumberField
+        decimal
+        control={control}
+        name="value"
+        max={MAX_WEIGHT}
+        label={t('measures.weight.name')}
+      />
       <ChipField
         control={control}
         name="unit"
