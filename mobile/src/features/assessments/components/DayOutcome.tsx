@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { bandOf, itemsToRaise, lowItems, TOP_TOTAL } from '@sunpatch/rules/assessments/scoring';
 import type { ScoreItem } from '@sunpatch/rules/assessments/scoring';
 import type { TFunction } from 'i18next';
@@ -50,16 +51,23 @@ export function DayReason({ entry }: Props): ReactNode {
   );
 }
 
-/** Names the scores that a good total can hide. */
-export function LowScoreCallout({ entry }: Props): ReactNode {
+/** Names the low scores that a good total can hide. `onLeave` runs before Help opens. */
+export function LowScoreCallout({ entry, onLeave }: Props & { onLeave?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const items = itemsToRaise(entry.scores);
+  if (items.length === 0) return null;
+
+  function openHelp(): void {
+    onLeave?.();
+    navigation.navigate('Help');
+  }
+
   return (
-    items.length > 0 && (
-      <Callout
-        glyph="call-outline"
-        message={t('assessment.callVet', { items: nameItems(t, items) })}
-      />
-    )
+    <Callout
+      glyph="call-outline"
+      message={t('assessment.callVet', { items: nameItems(t, items) })}
+      action={{ label: t('common.getHelp'), onPress: openHelp }}
+    />
   );
 }

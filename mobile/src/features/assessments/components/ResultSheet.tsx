@@ -19,7 +19,7 @@ export function ResultSheet({
     <Sheet title={t('assessment.saved')} onClose={onDone}>
       <DayTotal entry={entry} large />
       <DayReason entry={entry} />
-      <LowScoreCallout entry={entry} />
+      <LowScoreCallout entry={entry} onLeave={onDone} />
       <ActionButton label={t('common.done')} onPress={onDone} />
     </Sheet>
   );
