@@ -1,5 +1,6 @@
 import { localDay } from '@sunpatch/rules/days';
-import { rulesOf } from '@sunpatch/rules/sync/kinds';
+import { checkInput } from '@sunpatch/rules/input/check';
+import { contentOf, rulesOf } from '@sunpatch/rules/sync/kinds';
 import type { ContentOf, KeyOf, KindName } from '@sunpatch/rules/sync/kinds';
 import type { OtherVersion } from '@sunpatch/rules/sync/records';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ import type { Saved } from '@/sync';
 
 type Props<Kind extends KindName> = { kind: Kind; record: Saved<Kind>; readOnly?: boolean };
 
-/** Text that lost a conflict. Using a version swaps it with the standing text, so neither is lost. */
+/** Lists the texts that lost a write conflict. Each can be appended, swapped in or dismissed. */
 export function OtherVersions<Kind extends KindName>({
   kind,
   record,
@@ -26,48 +27,69 @@ export function OtherVersions<Kind extends KindName>({
   const formats = useFormats();
   const confirm = useConfirm();
   const sync = useSync();
-  const standing = record as KeyOf<Kind> & ContentOf<Kind>;
+  const { content: schema, keptText: textField } = rulesOf(kind);
+  if (!textField) return null;
 
-  function restore({ id, text }: OtherVersion): Promise<void> {
-    return sync.save(
-      kind,
-      { ...standing, [rulesOf(kind).keptText!]: text },
-      { dismissVersion: id, keepsReplaced: true },
-    );
+  const currentFields = record as KeyOf<Kind> & ContentOf<Kind>;
+  const currentText = (record as Record<string, unknown>)[textField];
+
+  function swapInVersion({ id, text }: OtherVersion): Promise<void> {
+    const swappedFields = { ...currentFields, [textField!]: text };
+    return sync.save(kind, swappedFields, { dismissVersion: id, keepsReplaced: true });
   }
 
-  async function dismiss({ id }: OtherVersion): Promise<void> {
-    const question = {
+  function resolveVersion({ id }: OtherVersion, fields: typeof currentFields): Promise<void> {
+    return sync.save(kind, fields, { dismissVersion: id, basedOn: record.rev });
+  }
+
+  async function confirmDismissal(version: OtherVersion): Promise<void> {
+    const isConfirmed = await confirm({
       title: t('sync.dismissTitle'),
       body: t('sync.dismissBody'),
       confirmLabel: t('sync.dismiss'),
-    };
-    if (await confirm({ ...question, destructive: true })) {
-      await sync.save(kind, standing, { dismissVersion: id, basedOn: record.rev });
-    }
+      destructive: true,
+    });
+    if (isConfirmed) await resolveVersion(version, currentFields);
   }
 
-  return record.otherVersions.map((version) => (
-    <Card key={version.id} tone="cream" title={t('sync.otherVersion')}>
-      <Copy variant="small">
-        {t('sync.otherVersionBody', {
-          day: formats.day(localDay(new Date(version.updatedAt)), 'full'),
-        })}
-      </Copy>
-      <Copy selectable>{version.text}</Copy>
-      {!readOnly && (
-        <Inline wrap>
-          {/* Text that the server hasn't seen yet couldn't be kept in the swap. */}
-          <ActionButton
-            small
-            variant="outline"
-            label={t('sync.restore')}
-            disabled={record.pending}
-            onPress={() => restore(version)}
-          />
-          <ActionButton variant="link" label={t('sync.dismiss')} onPress={() => dismiss(version)} />
-        </Inline>
-      )}
-    </Card>
-  ));
+  return record.otherVersions.map((version) => {
+    const mergedFields = { ...currentFields, [textField]: `${currentText}\n${version.text}` };
+    const canMerge = Boolean(currentText) && checkInput(schema, contentOf(kind, mergedFields)).ok;
+
+    return (
+      <Card key={version.id} tone="cream" title={t('sync.otherVersion')}>
+        <Copy variant="small">
+          {t('sync.otherVersionBody', {
+            day: formats.day(localDay(new Date(version.updatedAt)), 'full'),
+          })}
+        </Copy>
+        <Copy selectable>{version.text}</Copy>
+        {!readOnly && (
+          <Inline wrap>
+            {canMerge && (
+              <ActionButton
+                small
+                variant="outline"
+                label={t('sync.keepBoth')}
+                onPress={() => resolveVersion(version, mergedFields)}
+              />
+            )}
+            {/* The server can keep the replaced text only after it has received it. */}
+            <ActionButton
+              small
+              variant="outline"
+              label={t('sync.restore')}
+              disabled={record.pending}
+              onPress={() => swapInVersion(version)}
+            />
+            <ActionButton
+              variant="link"
+              label={t('sync.dismiss')}
+              onPress={() => confirmDismissal(version)}
+            />
+          </Inline>
+        )}
+      </Card>
+    );
+  });
 }

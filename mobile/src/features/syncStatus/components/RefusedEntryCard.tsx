@@ -24,34 +24,32 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const petName = useMemberSelector(
     (state) => petId && selectRecord(state, 'pet', { petId })?.name,
   );
-  const names = new Set(
-    [petName, fields.title ?? fields.name, day && formats.day(day, 'full')].filter(Boolean),
-  );
-  const words = fields[rulesOf(entry.kind).keptText ?? 'text'];
+  const kindName = t(`sync.kinds.${entry.kind}`);
+  const identifiers = [petName, fields.title ?? fields.name, day && formats.day(day, 'full')];
+  const subtitle = [...new Set(identifiers.filter(Boolean))].join(' · ');
+  const text = fields[rulesOf(entry.kind).keptText ?? 'text'];
   const savedAt = new Date(entry.updatedAt);
 
-  async function discard(): Promise<void> {
-    const question = {
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
       title: t('sync.discardTitle'),
       body: t('sync.discardBody'),
       confirmLabel: t('common.discard'),
-    };
-    if (await confirm({ ...question, destructive: true })) await sync.discard([entry]);
+      destructive: true,
+    });
+    if (isConfirmed) await sync.discard([entry]);
   }
 
   return (
-    <Card
-      title={
-        [...(entry.content ? [] : [t('sync.deletion')]), ...names].join(' · ') || t('sync.entry')
-      }
-    >
+    <Card title={entry.content ? kindName : t('sync.deletion', { kind: kindName })}>
+      {subtitle !== '' && <Copy variant="label">{subtitle}</Copy>}
       <Copy variant="small">
         {t('sync.savedAt', {
           day: formats.day(localDay(savedAt), 'medium'),
           time: formats.time(savedAt),
         })}
       </Copy>
-      {words ? <Copy selectable>{words}</Copy> : null}
+      {text ? <Copy selectable>{text}</Copy> : null}
       <Copy variant="quiet" color={palette.danger}>
         {entry.refusal?.message}
       </Copy>
@@ -62,7 +60,7 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
           label={t('sync.retry')}
           onPress={() => sync.retry([entry])}
         />
-        <ActionButton variant="dangerLink" label={t('common.discard')} onPress={discard} />
+        <ActionButton variant="dangerLink" label={t('common.discard')} onPress={confirmDiscard} />
       </Inline>
     </Card>
   );
