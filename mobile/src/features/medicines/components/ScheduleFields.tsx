@@ -68,6 +68,7 @@ export function ScheduleFields({ control, today }: Props): ReactNode {
         name="schedule.startsOn"
         mode="day"
         label={t('medicines.startsOn')}
+        hint={t('medicines.startsOnHint')}
       />
       <MomentField
         control={control}

@@ -1,6 +1,6 @@
 export const symptoms = {
   vomiting: 'Vomiting',
-  diarrhea: 'Diarrhea',
+  diarrhea: 'Diarrhoea',
   coughing: 'Coughing',
   limping: 'Limping',
   seizure: 'Seizure',

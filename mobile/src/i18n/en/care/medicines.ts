@@ -34,6 +34,8 @@ export const medicines = {
   time: 'Time {{number}}',
   anotherTime: 'Another time (optional)',
   startsOn: 'First day',
+  startsOnHint:
+    'Already giving it? Choose roughly when it began, since the vet report shows this day.',
   endsOn: 'Last day (optional)',
   nextDays: 'Next due: {{days}}',
   historyStays: 'Earlier days and recorded doses stay as they were.',
