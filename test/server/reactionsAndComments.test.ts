@@ -81,6 +81,31 @@ describe('counts', () => {
   });
 });
 
+describe('commentCount with a blocked commenter', () => {
+  let blockedComment;
+  beforeEach(async () => {
+    const commenter = await backend.member();
+    blockedComment = await writeComment(commenter, post);
+    await writeComment(author, post);
+    await author.put(`/blocks/${commenter.id}`);
+  });
+
+  const getCommentCount = async (member) => (await member.get(path)).body.commentCount;
+
+  test('excludes their comment for the blocker', async () => {
+    expect(await getCommentCount(author)).toBe(1);
+  });
+
+  test('includes their comment for other members', async () => {
+    expect(await getCommentCount(crowd[0])).toBe(2);
+  });
+
+  test('excludes their hidden comment only once', async () => {
+    await backend.sql('update comments set hidden = true where id = $1', [blockedComment.id]);
+    expect(await getCommentCount(author)).toBe(1);
+  });
+});
+
 describe('comments', () => {
   test('are paged oldest first', async () => {
     await fillComments(backend, author, post, 45);

@@ -2,11 +2,13 @@ import type { Post } from '@sunpatch/rules/community/posts';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
+import { hasBlocked } from '../../access/blocks';
 import type { MemberRef } from '../../access/blocks';
 import { PET_IS_LINKED } from '../../access/posts';
 import { byline } from '../../access/publicProfiles';
+import { blocks } from '../moderation/tables';
 import { pets } from '../pets/tables';
-import { posts, reactions } from './tables';
+import { comments, posts, reactions } from './tables';
 
 function isoText(instant: SQLWrapper): SQL {
   return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -14,6 +16,14 @@ function isoText(instant: SQLWrapper): SQL {
 
 function ofLinkedPet(value: SQLWrapper): SQL {
   return sql`case when ${posts.petId} is not null then (select ${value} from ${pets} where ${PET_IS_LINKED}) end`;
+}
+
+/** The uncorrelated `exists` runs once per statement, so a `viewer` with no blocks reads no comments. */
+function countBlockedComments(viewer: MemberRef): SQL {
+  return sql`case when exists (select 1 from ${blocks} where ${blocks.blockerId} = ${viewer})
+    then (select count(*) from ${comments} where ${comments.postId} = ${posts.id}
+      and not ${comments.hidden} and ${hasBlocked(viewer, comments.authorId)})
+    else 0 end`;
 }
 
 /**
@@ -36,7 +46,7 @@ export function postJson(viewer: MemberRef): SQL<string> {
     hidden: posts.hidden,
     thankCount: posts.thankCount,
     metooCount: posts.metooCount,
-    commentCount: posts.commentCount,
+    commentCount: sql`${posts.commentCount} - ${countBlockedComments(viewer)}`,
     myReactions: sql`array(select ${reactions.kind} from ${reactions}
       where ${reactions.postId} = ${posts.id} and ${reactions.userId} = ${viewer})`,
     createdAt: isoText(posts.createdAt),
