@@ -81,6 +81,28 @@ for (const [isExpert, expectedTypes] of [
   });
 }
 
+test('the hub’s condition filter is preselected', async ({ openApp }) => {
+  const page = await openHub(await openApp(member));
+  await radio(page, 'Cancer').click();
+
+  await press(page, 'Write a post', 'I understand');
+  await heading(page, 'New post').waitFor();
+
+  await expect(radio(page, 'Cancer')).toBeChecked();
+});
+
+test('the fields ignore taps while a photo is uploading', async ({ openApp }) => {
+  const page = await openCompose(await openApp(member));
+  await fillRequiredFields(page);
+  await choosePhotos(page, 'Add photos', [await drawPhoto()]);
+  await button(page, 'Remove photo 1').waitFor();
+  await page.route('**/media', () => {});
+
+  await press(page, 'Post');
+
+  await expect(field(page, 'Your post')).toHaveCSS('pointer-events', 'none');
+});
+
 test('a draft is restored after a restart', async ({ openApp }) => {
   const page = await openCompose(await openApp(member));
   await field(page, 'Your post').fill(BODY);

@@ -2,10 +2,16 @@ import type { PostContent, PostFilter } from '@sunpatch/rules/community/posts';
 
 export type CommunityTabParams = Pick<PostFilter, 'type'> | undefined;
 
+type ComposeParams = {
+  /** Content copied from a tribute. Its `body` can exceed the length limit. */
+  prefill?: Partial<PostContent>;
+  /** The hub's filter, which preselects `type` and `condition`. */
+  filter?: Pick<PostFilter, 'type' | 'condition'>;
+};
+
 export type CommunityRoutes = {
   Post: { postId: string };
-  /** `prefill` starts a post from something else, such as a tribute. Its body may be too long. */
-  Compose: { prefill?: Partial<PostContent> } | undefined;
+  Compose: ComposeParams;
   EditPost: { postId: string };
   PostSearch: undefined;
   MemberProfile: { memberId: string };

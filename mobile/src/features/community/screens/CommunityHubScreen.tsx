@@ -27,7 +27,7 @@ export function CommunityHubScreen({ route, navigation }: TabProps<'Community'>)
     if (route.params?.type) setFilter(route.params);
   }
   const isMuted = usePreference('mute_memorial_posts').enabled && !type;
-  const openCompose = (): void => navigation.navigate('Compose');
+  const openCompose = (): void => navigation.navigate('Compose', { filter: { condition, type } });
 
   return (
     <Page

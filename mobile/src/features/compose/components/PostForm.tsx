@@ -7,7 +7,7 @@ import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Page } from '@/components/layout/Page';
 import { usePets } from '@/features/pets';
-import { UploadProgress, usePhotoUpload } from '@/features/photos';
+import { UploadLock, UploadProgress, usePhotoUpload } from '@/features/photos';
 import { ConnectionCallout, useCanSend } from '@/features/remote';
 import { SuspendedCallout } from '@/features/safety';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -43,19 +43,19 @@ export function PostForm({
   const canSend = useCanSend();
   const upload = usePhotoUpload();
   const pets = usePets().filter(({ id, isOwn }) => isOwn || id === linkedPetId);
-  const linkable = (petId?: string | null): string | null =>
+  const getLinkablePetId = (petId?: string | null): string | null =>
     pets.find(({ id }) => id === petId)?.id ?? null;
 
   const form = useCheckedForm(postContentSchema, {
     ...BLANK_POST,
     ...start,
-    petId: linkable(start?.petId),
+    petId: getLinkablePetId(start?.petId),
   });
   const draft = useDraft(form, draftName);
 
-  async function save(content: PostContent): Promise<void> {
+  async function submitPost(content: PostContent): Promise<void> {
     await upload.uploadPhotos(content.photoKeys ?? []);
-    const post = await send({ ...content, petId: linkable(content.petId) });
+    const post = await send({ ...content, petId: getLinkablePetId(content.petId) });
     draft.forget();
     onSent(post);
   }
@@ -66,15 +66,17 @@ export function PostForm({
       footer={
         <>
           <UploadProgress upload={upload} />
-          <SubmitButton form={form} label={submitLabel} disabled={!canSend} onSave={save} />
+          <SubmitButton form={form} label={submitLabel} disabled={!canSend} onSave={submitPost} />
         </>
       }
     >
       <SuspendedCallout />
       <ConnectionCallout offlineMessage={t('compose.offline')} />
-      <DraftCallout draft={draft} />
-      {notice}
-      <PostFields control={form.control} pets={pets} />
+      <UploadLock upload={upload}>
+        <DraftCallout draft={draft} />
+        {notice}
+        <PostFields control={form.control} pets={pets} />
+      </UploadLock>
     </Page>
   );
 }

@@ -29,11 +29,14 @@ function CopyNotice({ body = '' }: { body?: string }): ReactNode {
 export function ComposeScreen({ route, navigation }: StackProps<'Compose'>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const { suspended } = useProfile();
+  const { isExpert, suspended } = useProfile();
   const guidelinesRead = usePreference('guidelines_read');
   const [publish] = postsApi.usePublishPostMutation();
-  const prefill = route.params?.prefill;
-  // A shared tribute has a draft of its own, and leaves a half-written post alone.
+  const { prefill, filter = {} } = route.params;
+  const { condition, type = 'experience' } = filter;
+  const isTypeAllowed = isExpert || type !== 'expert_tip';
+  const filterDefaults = isTypeAllowed ? { condition, type } : { condition };
+  // A separate key keeps `prefill` from overwriting the draft of another post.
   const draftName = prefill ? `post/about/${prefill.petId}` : 'post/new';
   const sendOnce = useSendOnce(draftName);
 
@@ -55,7 +58,7 @@ export function ComposeScreen({ route, navigation }: StackProps<'Compose'>): Rea
       title={t('compose.title')}
       submitLabel={t('compose.publish')}
       draftName={draftName}
-      start={prefill}
+      start={prefill ?? filterDefaults}
       notice={prefill && <CopyNotice body={prefill.body} />}
       send={(content) => sendOnce(content, (id) => publish({ ...content, id }).unwrap())}
       onSent={({ id }) => {
