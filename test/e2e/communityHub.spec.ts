@@ -29,6 +29,21 @@ async function waitForStoredKey(page, substring) {
   await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringContaining(substring));
 }
 
+/** Waits until no copy saved for offline use contains `text`. */
+async function waitForRemovalFromCopies(page, text) {
+  const readCopies = () =>
+    page.evaluate(async () => {
+      const awaitResult = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await awaitResult(indexedDB.open('keyval-store'));
+      const values = await awaitResult(
+        database.transaction('keyval').objectStore('keyval').getAll(),
+      );
+      return values.join();
+    });
+  await expect.poll(readCopies).not.toContain(text);
+}
+
 test('the cancer filter lists only cancer posts', async ({ openApp }) => {
   await writePost(author, { condition: 'cancer', title: 'After the scan' });
   await writePost(author, { condition: 'arthritis', title: 'A ramp for the car' });
@@ -147,7 +162,26 @@ test.describe('offline', () => {
     await card(page, ownPost.title).click();
     await press(page, 'Post options', 'Delete');
     await press(page.getByRole('alertdialog'), 'Delete');
-    await waitForStoredKey(page, 'deletedPostIds');
+    await waitForRemovalFromCopies(page, ownPost.title);
+
+    await goOffline(page);
+    await page.reload();
+    await openHub(page);
+
+    await expect(card(page)).toHaveText([/After the scan/]);
+  });
+
+  test('a post hidden after it was saved is removed on the next connection', async ({
+    openApp,
+    backend,
+  }) => {
+    await writePost(author, { title: 'After the scan' });
+    const post = await writePost(author, { title: 'Leftover tablets' });
+    const page = await openPost(await openApp(reader), post);
+    await waitForStoredKey(page, `copy/post/${post.id}`);
+    await backend.sql('update posts set hidden = true where id = $1', [post.id]);
+    await page.reload();
+    await waitForRemovalFromCopies(page, post.title);
 
     await goOffline(page);
     await page.reload();

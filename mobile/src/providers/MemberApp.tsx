@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { CircleWatch } from '@/features/circle';
+import { SavedPostMaintenance } from '@/features/community';
 import { LiveConnection } from '@/features/messages';
 import { DeletionWatch } from '@/features/ownData';
 import { PhotoMaintenance } from '@/features/photos';
@@ -26,6 +27,7 @@ export function MemberApp({ member }: { member: OpenMember }): ReactNode {
             <LiveConnection />
             <ReminderScheduler />
             <PhotoMaintenance />
+            <SavedPostMaintenance />
             <CircleWatch />
             <StorageWatch />
             <DeletionWatch />

@@ -1,6 +1,7 @@
 export { CommunitySettings } from './components/CommunitySettings';
 export { PostPhotos } from './components/PostPhotos';
 export { PostUnavailable } from './components/PostUnavailable';
+export { SavedPostMaintenance } from './components/SavedPostMaintenance';
 export { useAge } from './hooks/useAge';
 export { usePinnedPosts } from './hooks/usePinnedPosts';
 export { usePost } from './hooks/usePost';

@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { REACTIONS } from '@sunpatch/rules/community/posts';
 import type { Post, Reaction } from '@sunpatch/rules/community/posts';
@@ -12,7 +12,7 @@ import type { MemberState } from '@/services/store';
 import { postsApi } from './services/postsApi';
 
 /** `post` is null once it is unavailable. Only a response newer than `asOf` replaces a snapshot. */
-type PostSnapshot = { asOf: string; post: Post | null };
+export type PostSnapshot = { asOf: string; post: Post | null };
 
 export type PostsState = {
   /** The newest snapshot of each post from any response, by id, so that all lists agree. */
@@ -42,6 +42,12 @@ const slice = createSlice({
   initialState: { latest: {}, pendingReactions: {} } as PostsState,
   reducers: {
     storePost: (state, { payload }: PayloadAction<Post>) => storeSnapshots(state, [payload]),
+    markUnavailable({ latest }, { payload: posts }: PayloadAction<Post[]>) {
+      for (const { id, asOf } of posts) {
+        const storedAsOf = latest[id]?.asOf ?? '';
+        latest[id] = { asOf: asOf > storedAsOf ? asOf : storedAsOf, post: null };
+      }
+    },
     setPendingReaction({ pendingReactions }, { payload }: PayloadAction<PendingReaction>) {
       const { postId, kind, isActive } = payload;
       pendingReactions[postId] = { ...pendingReactions[postId], [kind]: isActive };
@@ -78,6 +84,11 @@ export const postActions = slice.actions;
 export function selectPosts(state: MemberState): PostsState {
   return slice.selectSlice(state as MemberState & { posts?: PostsState });
 }
+
+export const selectUnavailablePostIds = createSelector(
+  [(state: MemberState) => selectPosts(state).latest],
+  (latest): string[] => Object.keys(latest).filter((id) => latest[id]?.post === null),
+);
 
 /** Returns the newest version of `cachedPost` with pending reactions applied, or null if unavailable. */
 export function resolvePost(state: PostsState, cachedPost: Post): Post | null {

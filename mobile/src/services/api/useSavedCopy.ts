@@ -34,6 +34,20 @@ export function forgetCopies(group: string): MemberThunk<Promise<unknown>> {
   };
 }
 
+type SavedCopy<Value> = { name: string; value: Value };
+
+/** Reads every copy in `group`. */
+export function readCopies<Value>(group: string): MemberThunk<Promise<SavedCopy<Value>[]>> {
+  return async (dispatch, getState) => {
+    const copies: SavedCopy<Value>[] = [];
+    for (const name of selectKept<string[]>(getState(), indexOf(group)) ?? []) {
+      const value = await dispatch(readCopy<Value>(name));
+      if (value !== undefined) copies.push({ name, value });
+    }
+    return copies;
+  };
+}
+
 function readCopy<Value>(name: string): MemberThunk<Promise<Value | undefined>> {
   return async (_dispatch, _getState, { storage }) =>
     (await storage.read<Value>([placeOf(name)]))[placeOf(name)];

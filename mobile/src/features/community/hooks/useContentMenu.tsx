@@ -12,7 +12,7 @@ import { useSafetyChoices } from '@/features/safety';
 import { useToast } from '@/hooks/useToast';
 import { useProfile } from '@/services/session/hooks';
 
-import { useDeletedPosts } from './useDeletedPosts';
+import { postsApi } from '../services/postsApi';
 
 type MenuTarget = Post | PostComment;
 type ContentMenu = { openMenu: (target: MenuTarget) => void; sheets: ReactNode };
@@ -27,7 +27,7 @@ export function useContentMenu(
   const toast = useToast();
   const ownId = useProfile().id;
   const { choicesFor, reportSheet } = useSafetyChoices();
-  const { deletePost } = useDeletedPosts();
+  const [deletePost] = postsApi.useDeletePostMutation();
   const [target, setTarget] = useState<MenuTarget | null>(null);
 
   function closeScreen(): void {
@@ -65,7 +65,7 @@ export function useContentMenu(
         onPress: () => navigation.navigate('EditPost', { postId: id }),
       },
       createDeleteChoice('post', async () => {
-        await deletePost(id);
+        await deletePost(id).unwrap();
         closeScreen();
         toast(t('community.post.deleted'));
       }),

@@ -9,7 +9,6 @@ import { usePreference } from '@/sync';
 
 import { postsApi } from '../services/postsApi';
 import { resolvePost, selectPosts } from '../slice';
-import { useDeletedPosts } from './useDeletedPosts';
 
 export type Feed = { query: PagedQuery; items: Post[] | undefined; onRefresh: () => unknown };
 
@@ -18,19 +17,14 @@ const STALE_AFTER_SECONDS = 60;
 
 function useResolvedPosts(posts: readonly Post[] | undefined): Post[] | undefined {
   const postsState = useMemberSelector(selectPosts);
-  const { deletedIds } = useDeletedPosts();
   return useMemo(
-    () =>
-      posts
-        ?.filter(({ id }) => !deletedIds.includes(id))
-        .flatMap((post) => resolvePost(postsState, post) ?? []),
-    [posts, postsState, deletedIds],
+    () => posts?.flatMap((post) => resolvePost(postsState, post) ?? []),
+    [posts, postsState],
   );
 }
 
 function getCacheKey({ q, author, condition, type, without }: PostFilter): string {
-  if (q) return 'search/none';
-  return author ? `member/${author}/posts` : `feed/${[condition, type, without].join()}`;
+  return q ? 'search/none' : `feed/${[author, condition, type, without].join()}`;
 }
 
 /** Posts from the server, or the saved first page until they load. Search results are not saved. */
