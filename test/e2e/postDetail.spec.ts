@@ -1,7 +1,7 @@
 import { clearCommunity, fillComments, writeComment, writePost } from '../support/community';
 import { card, openPost, scrollUntilVisible } from '../support/communityScreens';
 import { expect, test } from '../support/fixtures';
-import { button, checkbox, field, heading, press, shown, tab } from '../support/screen';
+import { button, checkbox, field, heading, press, radio, shown, tab } from '../support/screen';
 
 let author;
 let reader;
@@ -116,6 +116,16 @@ test('the author row opens the public profile', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Marta/ }).click();
 
   await expect(shown(page, 'Olive is seventeen.')).toBeVisible();
+});
+
+test('a safety report links to the crisis lines', async ({ openApp }) => {
+  const page = await openPost(await openApp(reader), post);
+  await press(page, 'Post options', 'Report');
+  await radio(page, 'Someone may be in danger').click();
+
+  await press(page, 'Get help now');
+
+  await expect(heading(page, 'If you don’t feel safe')).toBeVisible();
 });
 
 test('blocking an author removes their posts from the feed', async ({ openApp }) => {

@@ -91,7 +91,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactNode
 
   function openHelp(): void {
     onClose();
-    navigation.navigate('Help');
+    navigation.navigate('Help', { topic: 'grief' });
   }
 
   return (
