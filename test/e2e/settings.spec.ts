@@ -116,3 +116,15 @@ test('a device that is signed out remotely keeps its records', async ({ backend,
   await button(page, 'Sign in').waitFor();
   await expect(shown(page, 'How is Biscuit today?')).toBeVisible();
 });
+
+test('the profile card of a hidden member has the hidden label', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.member({ hidden: true }));
+  await press(page, 'Settings');
+  await expect(button(page, /^Edit your profile/)).toContainText('hidden by moderators');
+});
+
+test('a suspended member sees the suspension notice', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.member({ suspended: true }));
+  await press(page, 'Settings');
+  await expect(shown(page, 'Moderators have suspended your account.')).toBeVisible();
+});

@@ -15,38 +15,46 @@ export function OpenReports(): ReactNode {
   const query = moderationApi.useOpenReportsInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const [decided, setDecided] = useState<Record<string, RecordedAction[]>>({});
+  const [actionsByGroupId, setActionsByGroupId] = useState<Record<string, RecordedAction[]>>({});
+  // Several groups can share a subject, so a suspension on one card applies to the others.
+  const [subjectsById, setSubjectsById] = useState<Record<string, ReportGroup['subject']>>({});
 
-  function note({ id }: ReportGroup, action: RecordedAction): void {
-    setDecided((before) => {
-      const others = before[id]?.filter((each) => each.id !== action.id) ?? [];
-      return { ...before, [id]: [...others, action] };
+  function storeAction({ id }: ReportGroup, action: RecordedAction): void {
+    setActionsByGroupId((previous) => {
+      const otherActions = previous[id]?.filter((stored) => stored.id !== action.id) ?? [];
+      return { ...previous, [id]: [...otherActions, action] };
     });
+    const { subject } = action;
+    if (subject) setSubjectsById((previous) => ({ ...previous, [subject.id]: subject }));
   }
 
-  async function refresh(): Promise<void> {
-    if ((await query.refetch()).isSuccess) setDecided({});
+  async function refetchReports(): Promise<void> {
+    const { isSuccess } = await query.refetch();
+    if (!isSuccess) return;
+    setActionsByGroupId({});
+    setSubjectsById({});
   }
 
   return (
     <PagedList
       query={query}
       items={useItems(query.data)}
-      onRefresh={refresh}
+      onRefresh={refetchReports}
       empty={
         <BlankSlate
           glyph="shield-checkmark-outline"
           title={t('moderation.clearTitle')}
           body={t('moderation.clearBody')}
-          action={{ label: t('moderation.checkAgain'), onPress: refresh }}
+          action={{ label: t('moderation.checkAgain'), onPress: refetchReports }}
         />
       }
       renderItem={({ item }) => (
         <ReportGroupCard
           key={item.id}
           group={item}
-          actions={decided[item.id]}
-          onChange={(action) => note(item, action)}
+          subject={item.subject && (subjectsById[item.subject.id] ?? item.subject)}
+          actions={actionsByGroupId[item.id]}
+          onChange={(action) => storeAction(item, action)}
         />
       )}
     />

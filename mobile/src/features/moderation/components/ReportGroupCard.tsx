@@ -15,6 +15,8 @@ import { TargetCard } from './TargetCard';
 
 type Props = {
   group: ReportGroup;
+  /** The newest known state of `group.subject`. */
+  subject: ReportGroup['subject'];
   /** This moderator's actions on `group` since the list was fetched, newest response last. */
   actions?: RecordedAction[];
   onChange: (action: RecordedAction) => void;
@@ -36,11 +38,10 @@ function Reason({ report }: { report: QueuedReport }): ReactNode {
   );
 }
 
-export function ReportGroupCard({ group, actions = [], onChange }: Props): ReactNode {
+export function ReportGroupCard({ group, subject, actions = [], onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const targetStatus = actions.at(-1) ?? group;
-  const { subject } = targetStatus;
+  const targetStatus = { ...(actions.at(-1) ?? group), subject };
   const activeActions = actions.filter(({ undoneAt }) => !undoneAt);
   const isDismissed = activeActions.some(({ action }) => action === 'dismiss');
   const versions = group.reports.map(({ content }) => JSON.stringify(content));

@@ -9,12 +9,13 @@ import { Inline, Stack } from '@/components/layout/Stack';
 import { leastHeight } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { InitialDisc } from '@/features/members';
+import { HiddenTag } from '@/features/safety';
 import { useProfile } from '@/services/session/hooks';
 
 export function OwnProfileCard({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const { displayName, email, stage, conditions } = profile;
+  const { displayName, email, stage, conditions, hidden } = profile;
 
   return (
     <Card
@@ -33,6 +34,7 @@ export function OwnProfileCard({ onPress }: { onPress: () => void }): ReactNode 
         <Glyph name="chevron-forward" color={palette.quiet} />
       </Inline>
       <Inline wrap gap="tight">
+        {hidden && <HiddenTag />}
         <Tag label={t(`stages.${stage}`)} />
         {conditions.map((condition) => (
           <Tag key={condition} label={t(`conditions.${condition}`)} />

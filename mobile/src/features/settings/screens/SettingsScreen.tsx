@@ -8,6 +8,7 @@ import { CommunitySettings } from '@/features/community';
 import { DiscoverySettings } from '@/features/discover';
 import { MessageSettings } from '@/features/messages';
 import { ReminderSettings } from '@/features/reminders';
+import { SuspendedCallout } from '@/features/safety';
 import { SignInAgainCallout } from '@/features/syncStatus';
 import type { StackProps } from '@/types/routes';
 
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: StackProps<'Settings'>): ReactNod
   return (
     <Page title={t('common.settings')}>
       <SignInAgainCallout />
+      <SuspendedCallout />
       <OwnProfileCard onPress={() => navigation.navigate('EditProfile')} />
       <DiscoverySettings />
       <ReminderSettings />

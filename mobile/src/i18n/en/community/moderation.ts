@@ -31,7 +31,7 @@ export const moderation = {
   undone: 'Undone by {{name}}',
   suspendTitle: 'Suspend {{name}}?',
   suspendBody:
-    'They can still read, but can’t post, comment or message. Their content stays unless you hide it. You can undo this.',
+    'They can still read, but can’t post, comment or message. New pet records, doses included, stay on their phone and don’t reach other carers. Their content stays unless you hide it. You can undo this.',
   clearTitle: 'Nothing is waiting',
   clearBody: 'New reports appear here, with those about someone’s safety first.',
   checkAgain: 'Check again',
