@@ -19,15 +19,33 @@ test('progress is stored per pet', async ({ backend, openApp }) => {
   await expect(row(page, 'What matters most')).toContainText('0 of 6');
 });
 
-test('Aftercare and Afterwards come first for a remembered pet', async ({ backend, openApp }) => {
+test('a remembered pet with no progress has only Aftercare and Afterwards', async ({
+  backend,
+  openApp,
+}) => {
   const { member, pet } = await createPetOwner(backend);
   await markPetRemembered(member, pet);
   const page = await openApp(member);
   await openPlan(page, 'Checklist');
 
-  const sections = page.getByRole('button', { name: /0 of \d/ });
-  await expect(sections.nth(0)).toContainText('Aftercare');
-  await expect(sections.nth(1)).toContainText('Afterwards');
+  const sections = page.getByRole('button', { expanded: false });
+  await expect(sections).toHaveText([/Aftercare/, /Afterwards/]);
+});
+
+test('an earlier section lists only the items with progress after a passing', async ({
+  backend,
+  openApp,
+}) => {
+  const { member, pet } = await createPetOwner(backend);
+  const page = await openApp(member);
+  await openPlan(page, 'Checklist');
+  await row(page, 'What matters most').click();
+  await checkbox(page, ITEM_TEXT).click();
+
+  await markPetRemembered(member, pet);
+
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(checkbox(page, ITEM_TEXT)).toBeChecked();
 });
 
 test('a note over the length limit is rejected without losing its text', async ({

@@ -44,7 +44,7 @@ test('deleting a task can be undone', async ({ backend, openApp }) => {
   const page = await openAppWithTask({ backend, openApp });
   await row(page, 'Order a ramp').click();
   await press(page, 'Delete task');
-  await expect(page.getByTestId('coming-up')).toContainText('Nothing is due.');
+  await expect(page.getByTestId('coming-up')).toContainText('No tasks are due.');
 
   await press(page, 'Undo');
   await expect(row(page, 'Order a ramp')).toBeVisible();

@@ -22,3 +22,11 @@ export type ChecklistItem = {
 export function sectionsFor(status: PetStanding['status']): readonly ChecklistSection[] {
   return status === 'remembered' ? [...AFTER, ...BEFORE] : CHECKLIST_SECTIONS;
 }
+
+/** Whether `section` precedes a death that has already happened. */
+export function isSectionObsolete(
+  section: ChecklistSection,
+  status: PetStanding['status'],
+): boolean {
+  return status === 'remembered' && BEFORE.some((id) => id === section);
+}

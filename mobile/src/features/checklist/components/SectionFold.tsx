@@ -29,14 +29,15 @@ const GLYPHS: Record<ChecklistSection, GlyphName> = {
 export function SectionFold({ section }: { section: SectionProgress }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const { id, title, entries, doneCount } = section;
+  const { id, title, entries, doneCount, isObsolete } = section;
+  const progressLabel = t('checklist.progress', { done: doneCount, all: entries.length });
 
   return (
     <Card tone={isOpen ? 'outline' : 'plain'} style={styles.card}>
       <ListRow
         glyph={GLYPHS[id]}
         title={title}
-        detail={t('checklist.progress', { done: doneCount, all: entries.length })}
+        detail={isObsolete ? t('checklist.savedEarlier') : progressLabel}
         aria-expanded={isOpen}
         trailing={
           <Glyph name={isOpen ? 'chevron-down' : 'chevron-forward'} color={palette.quiet} />
@@ -46,7 +47,7 @@ export function SectionFold({ section }: { section: SectionProgress }): ReactNod
       />
       {isOpen && (
         <Stack gap="tight" style={styles.entries}>
-          <Copy variant="quiet">{t(`checklist.openings.${id}`)}</Copy>
+          {!isObsolete && <Copy variant="quiet">{t(`checklist.openings.${id}`)}</Copy>}
           {entries.map((entry) => (
             <EntryRow key={entry.id} entry={entry} />
           ))}

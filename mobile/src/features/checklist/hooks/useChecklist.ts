@@ -1,5 +1,5 @@
 import type { PetStanding } from '@sunpatch/rules/pets/pet';
-import { sectionsFor } from '@sunpatch/rules/plan/checklist';
+import { isSectionObsolete, sectionsFor } from '@sunpatch/rules/plan/checklist';
 import type { ChecklistItem, ChecklistSection } from '@sunpatch/rules/plan/checklist';
 import { useTranslation } from 'react-i18next';
 
@@ -17,9 +17,11 @@ export type SectionProgress = {
   title: string;
   entries: ChecklistEntry[];
   doneCount: number;
+  /** When true, `entries` has only the items with saved progress. */
+  isObsolete: boolean;
 };
 
-/** The checklist with this member's ticks and notes for a pet. Undefined until the device has it. */
+/** Returns the checklist with the member's progress for `petId`, or undefined until it is loaded. */
 export function useChecklist({
   id: petId,
   status,
@@ -29,12 +31,15 @@ export function useChecklist({
   const { records } = useRecords('checklistProgress', { petId });
   if (!checklist) return undefined;
 
-  const progressOf = new Map(records.map((record) => [record.itemId, record]));
-  return sectionsFor(status).map((id) => {
+  const progressByItemId = new Map(records.map((record) => [record.itemId, record]));
+  const sections = sectionsFor(status).map((id) => {
+    const isObsolete = isSectionObsolete(id, status);
     const entries = checklist
       .filter(({ section }) => section === id)
-      .map((item) => ({ ...item, petId, progress: progressOf.get(item.id) }));
+      .map((item) => ({ ...item, petId, progress: progressByItemId.get(item.id) }))
+      .filter(({ progress }) => !isObsolete || progress !== undefined);
     const doneCount = entries.filter(({ progress }) => progress?.done).length;
-    return { id, title: t(`checklist.sections.${id}`), entries, doneCount };
+    return { id, title: t(`checklist.sections.${id}`), entries, doneCount, isObsolete };
   });
+  return sections.filter(({ entries }) => entries.length > 0);
 }

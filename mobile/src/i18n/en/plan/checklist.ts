@@ -5,8 +5,10 @@ export const checklist = {
     remembered: 'Do only what helps. Most of this can wait.',
   },
   progress: '{{done}} of {{all}}',
+  savedEarlier: 'What you did and wrote',
   addNote: 'Add a note',
   editNote: 'Edit note',
+  unsavedNote: 'Finish your unsaved note',
   note: 'Your note',
   noteHint: 'Only you see this, unless you share your plan as a PDF.',
   screenLinks: {

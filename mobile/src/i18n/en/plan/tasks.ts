@@ -1,11 +1,10 @@
 export const tasks = {
   comingUp: 'Coming up',
-  nothingDue: 'Nothing is due.',
+  nothingDue: 'No tasks are due.',
   seeAll: 'See all tasks',
   add: 'Add a task',
   none: 'No tasks yet',
-  noneBody:
-    'A call to make, a prescription to collect. Put it here, and stop holding it in your head.',
+  noneBody: 'A call to make, something to collect. Put it here, and stop holding it in your head.',
   groups: { overdue: 'Overdue', today: 'Today', later: 'Later', done: 'Done' },
   yesterday: 'Yesterday',
   today: 'Today',
@@ -14,7 +13,7 @@ export const tasks = {
   new: 'New task',
   edit: 'Task',
   title: 'What needs doing',
-  titleExample: 'Collect the prescription',
+  titleExample: 'Call the vet',
   pet: 'Who it’s for',
   noPet: 'No pet',
   day: 'Due date (optional)',
