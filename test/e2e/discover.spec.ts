@@ -1,5 +1,6 @@
 import { getSwitch, openInbox, sendMessage } from '../support/chatScreens';
 import { expect, test } from '../support/fixtures';
+import { markPetRemembered } from '../support/plan';
 import { button, checkbox, dialog, heading, press, radio, shown, tab } from '../support/screen';
 
 test.beforeEach(({ backend }) => backend.sql('update profiles set discoverable = false'));
@@ -81,6 +82,21 @@ test('the stage and conditions form saves a pet’s condition only after it is a
   await expect
     .poll(() => getProfile(sam))
     .toMatchObject({ stage: 'end_of_life', conditions: ['kidney_disease'] });
+});
+
+test('a member whose only pet is remembered can switch to grieving matches', async ({
+  openApp,
+  backend,
+}) => {
+  const sam = await backend.member();
+  await markPetRemembered(sam, await sam.addPet());
+  await backend.member({ displayName: 'Tom', stage: 'grieving', discoverable: true });
+  const page = await openApp(sam);
+  await openInbox(page);
+
+  await press(page, 'Discover people', 'Find others who are grieving');
+
+  await expect(button(page, 'Message Tom')).toBeVisible();
 });
 
 test('opting in takes effect only after the preview is confirmed', async ({ openApp, backend }) => {

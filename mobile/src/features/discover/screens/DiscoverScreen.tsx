@@ -7,11 +7,13 @@ import { BlankSlate } from '@/components/common/BlankSlate';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { Page } from '@/components/layout/Page';
+import { usePets } from '@/features/pets';
 import { PagedList, useItems } from '@/features/remote';
 import { SuspendedCallout } from '@/features/safety';
 import { useSavedCopy } from '@/services/api/useSavedCopy';
 import { useProfile } from '@/services/session/hooks';
 
+import { GrievingStageCard } from '../components/GrievingStageCard';
 import { MatchCard } from '../components/MatchCard';
 import { OptInSheet } from '../components/OptInSheet';
 import { SituationRow } from '../components/SituationRow';
@@ -23,7 +25,12 @@ export function DiscoverScreen(): ReactNode {
   const query = discoverApi.useMatchesInfiniteQuery({ stage, conditions });
   const saved = useSavedCopy('discover/closest', query.data?.pages[0]?.items);
   const matches = useItems(query.data) ?? saved;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isOptInSheetOpen, setIsOptInSheetOpen] = useState(false);
+  const pets = usePets();
+  const areAllPetsRemembered =
+    pets.length > 0 && pets.every(({ status }) => status === 'remembered');
+  const isStageOutdated =
+    areAllPetsRemembered && (stage === 'senior_care' || stage === 'end_of_life');
 
   return (
     <Page scrolls={false} title={t('discover.title')}>
@@ -34,13 +41,14 @@ export function DiscoverScreen(): ReactNode {
         header={
           <>
             <SuspendedCallout />
-            {!discoverable && !suspended && (
+            {isStageOutdated && !suspended && <GrievingStageCard />}
+            {!discoverable && !isStageOutdated && !suspended && (
               <Card tone="blue" title={t('discover.inviteTitle')}>
                 <Copy variant="quiet">{t('discover.inviteBody')}</Copy>
                 <ActionButton
                   small
                   label={t('discover.inviteAction')}
-                  onPress={() => setIsAsking(true)}
+                  onPress={() => setIsOptInSheetOpen(true)}
                 />
               </Card>
             )}
@@ -55,7 +63,7 @@ export function DiscoverScreen(): ReactNode {
           />
         }
       />
-      {isAsking && <OptInSheet onClose={() => setIsAsking(false)} />}
+      {isOptInSheetOpen && <OptInSheet onClose={() => setIsOptInSheetOpen(false)} />}
     </Page>
   );
 }

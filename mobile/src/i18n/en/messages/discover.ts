@@ -8,6 +8,12 @@ export const discover = {
   noneBody:
     'Members appear here when they share your stage or a condition, and choose to be found.',
 
+  grievingTitle: 'Others have lost a pet too',
+  grievingPrivateBody: 'We can set your stage to Grieving and look for them. Only you will see it.',
+  grievingPublicBody:
+    'We can set your stage to Grieving and look for them. It will show on your profile.',
+  grievingAction: 'Find others who are grieving',
+
   inviteTitle: 'Let others find you',
   inviteBody: 'You aren’t shown here. You can still write to anyone below.',
   inviteAction: 'See what others would see',
