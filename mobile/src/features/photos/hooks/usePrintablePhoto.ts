@@ -1,5 +1,6 @@
 import { Refusal } from '@sunpatch/rules/refusals';
 import { SaveFormat } from 'expo-image-manipulator';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { bearer } from '@/services/api/client';
@@ -21,15 +22,21 @@ export function usePrintablePhoto(): (key: string, longestSide: number) => Promi
   const { apiUrl, photoShelf } = useDevice();
   const { token } = useMemberTools();
   const store = useMemberStore();
+  // A photo is encoded again at a smaller size when it exceeds its byte budget.
+  const downloadedUris = useRef(new Map<string, string>());
 
   async function findJpeg(key: string): Promise<string> {
-    const held =
+    const localUri =
+      downloadedUris.current.get(key) ??
       selectPhotos(store.getState()).localUris[key] ??
       (await photoShelf.findCached(cacheKeyOf(key, 'full')));
-    if (held && (await formatFor(photoShelf, held)) === SaveFormat.JPEG) return held;
-    return photoShelf
+    if (localUri && (await formatFor(photoShelf, localUri)) === SaveFormat.JPEG) return localUri;
+
+    const downloadedUri = await photoShelf
       .download(key, photoUrl(apiUrl, key, 'full'), bearer(token))
       .catch(() => Promise.reject(new Refusal('unreachable', t('photos.cannotFetch'))));
+    downloadedUris.current.set(key, downloadedUri);
+    return downloadedUri;
   }
 
   return async (key, longestSide) => {
