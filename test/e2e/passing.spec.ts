@@ -1,4 +1,4 @@
-import { daysAgo } from '../support/callers';
+import { daysAgo, scoresOf } from '../support/callers';
 import { expect, test } from '../support/fixtures';
 import { openPet } from '../support/petScreens';
 import {
@@ -76,9 +76,23 @@ test.describe('a living pet', () => {
   });
 });
 
+test('recording a passing selects that pet on Today', async ({ openApp }) => {
+  const earlierPet = await member.addPet({ name: 'Juniper' });
+  await member.write(`/pets/${earlierPet.id}/passing`, { passedOn: daysAgo(400) });
+  await member.addPet();
+  page = await openApp(member);
+  await openPet(page, 'Biscuit');
+
+  await press(page, 'Edit Biscuit', 'Mark as passed away', 'Remember Biscuit');
+  await returnToToday();
+
+  await expect(heading(page, 'We’re so sorry about Biscuit.')).toBeVisible();
+});
+
 test.describe('a remembered pet', () => {
   test.beforeEach(async ({ openApp }) => {
     const pet = await member.addPet();
+    await member.write(`/pets/${pet.id}/assessments/${daysAgo(200)}`, { scores: scoresOf(8) });
     await member.write(`/pets/${pet.id}/passing`, { passedOn: daysAgo(2) });
     await member.write(`/pets/${pet.id}/tribute`, { body: 'The best of dogs.' });
     page = await openApp(member);
@@ -116,9 +130,16 @@ test.describe('adding a remembered pet from the empty Today screen', () => {
     await field(page, 'Species').fill('Cat');
   });
 
-  test('requires passedOn', async () => {
+  test('shows the error for a missing passedOn without scrolling', async () => {
     await press(page, 'Save');
-    await expect(shown(page, 'Please choose a date.')).toBeVisible();
+    await expect(shown(page, 'Please choose a date.')).toBeInViewport();
+  });
+
+  test('omits Care history from Today', async () => {
+    await pickMoment(page, DATE_LABEL, daysAgo(5));
+    await press(page, 'Save');
+    await button(page, 'Open Juniper’s tribute').waitFor();
+    await expect(shown(page, 'Care history')).toHaveCount(0);
   });
 
   test('creates the pet with status "remembered"', async () => {

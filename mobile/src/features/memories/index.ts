@@ -1,2 +1,3 @@
 export { MemoryTimeline } from './components/MemoryTimeline';
+export { UnsavedMemoryCallout } from './components/UnsavedMemoryCallout';
 export { MemoryEditorScreen } from './screens/MemoryEditorScreen';

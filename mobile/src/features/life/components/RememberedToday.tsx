@@ -12,6 +12,7 @@ import type { HeldPet } from '@/features/pets';
 import { ArticleRow } from '@/features/resources';
 import { useToday } from '@/hooks/useClock';
 
+import { useHasCareHistory } from '../hooks/useHasCareHistory';
 import { CareHistoryCard } from './CareHistoryCard';
 
 // This many days after `passedOn`, a neutral title replaces the condolence.
@@ -22,6 +23,7 @@ export function RememberedToday({ pet }: { pet: HeldPet }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { id: petId, name } = pet;
+  const hasCareHistory = useHasCareHistory(petId);
   const passedOn = pet.passedOn ?? today;
   const isRecent = daysBetween(passedOn, today) <= CONDOLENCE_PERIOD_DAYS;
   const wasAddedWhileLiving = passedOn >= localDay(new Date(pet.createdAt));
@@ -60,7 +62,7 @@ export function RememberedToday({ pet }: { pet: HeldPet }): ReactNode {
           onPress={() => navigation.navigate('Help', { topic: 'grief' })}
         />
       </Card>
-      <CareHistoryCard petId={petId} />
+      {hasCareHistory && <CareHistoryCard petId={petId} />}
     </>
   );
 }

@@ -34,6 +34,10 @@ type MemoryFormController = {
   saveMemories: (fields: MemoryFields) => Promise<void>;
 };
 
+export function getMemoryDraftName(petId: string, memoryId = 'new'): string {
+  return `memory/${petId}/${memoryId}`;
+}
+
 /** Saves one memory per photo, with `caption` on the first, or one text memory if there is no photo. */
 export function useMemoryForm(
   petId: string,
@@ -49,7 +53,7 @@ export function useMemoryForm(
     photoKeys: memory?.photoKey ? [memory.photoKey] : [],
     photoDates: [],
   });
-  const draft = useDraft(form, `memory/${petId}/${memory?.id ?? 'new'}`, memory?.rev);
+  const draft = useDraft(form, getMemoryDraftName(petId, memory?.id), memory?.rev);
 
   function recordPhotoDates(newDates: MemoryFields['photoDates']): void {
     const { photoDates, photoKeys } = form.getValues();

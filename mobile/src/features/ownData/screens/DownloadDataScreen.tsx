@@ -8,6 +8,7 @@ import { Copy } from '@/components/common/Copy';
 import { ListRow } from '@/components/common/ListRow';
 import { Problem } from '@/components/form/FieldFrame';
 import { Page } from '@/components/layout/Page';
+import { selectHasDrafts } from '@/services/storage/useDraft';
 import { useMemberSelector } from '@/services/store';
 import { selectOutbox } from '@/sync';
 
@@ -21,6 +22,7 @@ export function DownloadDataScreen(): ReactNode {
   const { t } = useTranslation();
   const { state, size, startDownload, cancelDownload } = useDataDownload();
   const pendingCount = useMemberSelector((memberState) => selectOutbox(memberState).length);
+  const hasDrafts = useMemberSelector(selectHasDrafts);
 
   const footer = (
     <>
@@ -68,6 +70,7 @@ export function DownloadDataScreen(): ReactNode {
           message={t('ownData.unsent', { count: pendingCount })}
         />
       )}
+      {hasDrafts && <Callout glyph="create-outline" message={t('ownData.drafts')} />}
       <Copy variant="small">{t('ownData.formats')}</Copy>
     </Page>
   );

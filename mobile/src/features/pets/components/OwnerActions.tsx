@@ -11,6 +11,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useToast } from '@/hooks/useToast';
 import { useSync } from '@/sync';
 
+import { useChosenPet } from '../hooks/usePets';
 import type { HeldPet } from '../selectors';
 import { DeletePetButton } from './DeletePetButton';
 import { PassingSheet } from './PassingSheet';
@@ -23,6 +24,7 @@ export function OwnerActions({ pet }: { pet: HeldPet }): ReactNode {
   const confirm = useConfirm();
   const showToast = useToast();
   const sync = useSync();
+  const [, choosePet] = useChosenPet();
   const [isPassingSheetOpen, setIsPassingSheetOpen] = useState(false);
   const { id: petId, name, passedOn } = pet;
   const isLiving = pet.status === 'living';
@@ -37,6 +39,7 @@ export function OwnerActions({ pet }: { pet: HeldPet }): ReactNode {
 
   function handlePassingRecorded(): void {
     closePassingSheet();
+    choosePet(petId);
     showToast(t('passing.recorded', { name }), { label: t('common.undo'), onPress: undoPassing });
     navigation.goBack();
   }

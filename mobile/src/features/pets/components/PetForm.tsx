@@ -30,10 +30,20 @@ export function PetForm({ pet, isInitiallyRemembered = false }: Props): ReactNod
     control,
     name: 'isRemembered',
   }).field;
+  const newPetTitle = t(isInitiallyRemembered ? 'passing.addTitle' : 'pets.add');
+  const passedOnField = (
+    <MomentField
+      control={control}
+      name="passedOn"
+      mode="day"
+      latest={today}
+      label={t('passing.dateLabel')}
+    />
+  );
 
   return (
     <Page
-      title={pet ? t('pets.edit', { name: pet.name }) : t('pets.add')}
+      title={pet ? t('pets.edit', { name: pet.name }) : newPetTitle}
       footer={
         <>
           <UploadProgress upload={upload} />
@@ -51,6 +61,8 @@ export function PetForm({ pet, isInitiallyRemembered = false }: Props): ReactNod
           label={t('pets.species')}
           placeholder={t('pets.speciesExample')}
         />
+        {/* A required field precedes the optional ones, so that it is visible without scrolling. */}
+        {isInitiallyRemembered && passedOnField}
         <TextField control={control} name="breed" label={t('pets.breed')} />
         <MomentField
           control={control}
@@ -67,24 +79,17 @@ export function PetForm({ pet, isInitiallyRemembered = false }: Props): ReactNod
           label={t('pets.conditions')}
           options={CONDITIONS.map((value) => ({ value, label: t(`conditions.${value}`) }))}
         />
-        {pet ? (
-          <OwnerActions pet={pet} />
-        ) : (
-          <ToggleRow
-            title={t('passing.toggleTitle')}
-            detail={t('passing.toggleDetail')}
-            value={isRemembered}
-            onChange={setIsRemembered}
-          />
-        )}
-        {isRemembered && (
-          <MomentField
-            control={control}
-            name="passedOn"
-            mode="day"
-            latest={today}
-            label={t('passing.dateLabel')}
-          />
+        {pet && <OwnerActions pet={pet} />}
+        {!pet && !isInitiallyRemembered && (
+          <>
+            <ToggleRow
+              title={t('passing.toggleTitle')}
+              detail={t('passing.toggleDetail')}
+              value={isRemembered}
+              onChange={setIsRemembered}
+            />
+            {isRemembered && passedOnField}
+          </>
         )}
       </UploadLock>
     </Page>

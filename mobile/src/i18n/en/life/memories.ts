@@ -3,6 +3,8 @@ export const memories = {
   emptyTitle: 'No memories here yet',
   emptyBody: 'Keep a photo of {{name}}, or a few words about something small.',
   add: 'Add a memory',
+  unsaved: 'A memory you started isn’t saved yet.',
+  finishUnsaved: 'Finish it',
   edit: 'Edit memory',
   editLabel: 'Edit the memory of {{day}}',
   viewPhotoLabel: 'View the photo of {{day}}',

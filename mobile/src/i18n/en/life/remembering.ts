@@ -7,6 +7,7 @@ export const passing = {
   confirm: 'Remember {{name}}',
   recorded: '{{name}} is remembered here.',
   changeDate: 'Change the date',
+  addTitle: 'Remember a pet',
   toggleTitle: 'They have passed away',
   toggleDetail: 'Keep their memories and tribute, with no daily questions.',
   undo: 'Undo “passed away”',
@@ -30,6 +31,7 @@ export const remembered = {
   supportLinesDetail: 'Pet loss support lines',
   history: 'Care history',
   historyDetail: 'Calendar, trends and reports',
+  circleDetail: 'Family and friends can add memories too',
   historyBody:
     'This is the record of how you looked after {{name}}. There’s no need to look now. It will stay as it is.',
 };

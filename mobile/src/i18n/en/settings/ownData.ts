@@ -20,6 +20,7 @@ export const ownData = {
   formats: 'Records come as CSV, which opens in a spreadsheet, and as JSON.',
   unsent_one: 'One entry hasn’t reached your account yet, so it won’t be in the file.',
   unsent_other: '{{count}} entries haven’t reached your account yet, so they won’t be in the file.',
+  drafts: 'Something you started writing isn’t saved or sent yet, so it won’t be in the file.',
   start: 'Download',
   preparing: 'Getting your copy ready.',
   progress: '{{megabytes}} MB so far. Please keep this screen open.',
