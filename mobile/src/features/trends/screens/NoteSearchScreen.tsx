@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Day } from '@sunpatch/rules/days';
 import { indexNotes } from '@sunpatch/rules/trends/noteSearch';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -10,9 +9,9 @@ import { BlankSlate } from '@/components/common/BlankSlate';
 import { Copy } from '@/components/common/Copy';
 import { Waiting } from '@/components/common/Waiting';
 import { TextBox } from '@/components/form/TextField';
-import { ListCell } from '@/components/layout/ListCell';
 import { Page } from '@/components/layout/Page';
 import { Stack } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import { PetGone, useChosenPet, usePet } from '@/features/pets';
 import { useRecords } from '@/sync';
@@ -54,13 +53,11 @@ export function NoteSearchScreen({ route, navigation }: StackProps<'NoteSearch'>
         </Copy>
       </Stack>
       {ready ? (
-        <FlashList
+        <VirtualList
           // Remounts on each query, which resets the scroll offset.
           key={query}
           data={results}
-          CellRendererComponent={ListCell}
           keyExtractor={({ day }) => day}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
             <FoundNote entry={item} query={query} onPress={() => openDay(item.day)} />
