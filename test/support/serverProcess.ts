@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export const FROM_SOURCE = ['--import', 'tsx', 'server/src/main.ts'];
+const FROM_SOURCE = ['--import', 'tsx', 'server/src/main.ts'];
 export const BUILT = ['server/dist/main.js'];
 
 /** The server as its own process, to be measured or killed. It announces its port in a line of JSON. */

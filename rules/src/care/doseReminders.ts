@@ -9,7 +9,7 @@ import { MOST_DAYS_APART } from './schedule';
 type RemindedPet = PetAtHome & { id: string; name: string; isOwn: boolean };
 
 /** A carer's phone hears of a death only when it next syncs, so it never plans further than this. */
-export const CARER_HORIZON_MS = 48 * HOUR_MS;
+const CARER_HORIZON_MS = 48 * HOUR_MS;
 
 const DAYS_AT_A_TIME = 14;
 

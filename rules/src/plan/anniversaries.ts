@@ -4,7 +4,7 @@ import type { Day, DayRange } from '../days';
 const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
 /** February 29 is remembered on February 28 in other years. */
-export function anniversaryIn(day: Day, year: number): Day {
+function anniversaryIn(day: Day, year: number): Day {
   const sameDate = `${year}${day.slice(4)}`;
   return isDay(sameDate) ? sameDate : `${year}-02-28`;
 }

@@ -8,7 +8,7 @@ import { profiles } from '../features/accounts/tables';
 /** `profiles`, or an alias of it. Where a left join finds no row, the member is a deleted one. */
 type Profiles = Record<keyof typeof profiles.$inferSelect, AnyColumn>;
 
-export function publicName(of: Profiles = profiles): SQL<string> {
+function publicName(of: Profiles = profiles): SQL<string> {
   return sql<string>`case
     when ${of.id} is null then ${NAMELESS.deleted}
     when ${of.hidden} then ${NAMELESS.hidden}

@@ -15,7 +15,7 @@ export const cursorSchema = object({ cursor: string() });
 
 const placeSchema = object({ at: instant(), id: uuid() }).strict();
 
-export function writeCursor({ at, id }: Place): string {
+function writeCursor({ at, id }: Place): string {
   return Buffer.from(`${at} ${id}`).toString('base64url');
 }
 

@@ -1,4 +1,3 @@
-export { CallRow } from './components/CallRow';
 export { VetCallRows } from './components/VetCallRows';
 export { HelpScreen } from './screens/HelpScreen';
 export { SignedOutHelpScreen } from './screens/SignedOutHelpScreen';

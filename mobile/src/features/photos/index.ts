@@ -9,4 +9,3 @@ export { usePhotoPicker } from './hooks/usePhotoPicker';
 export { usePhotoUpload } from './hooks/usePhotoUpload';
 export type { PhotoUpload } from './hooks/usePhotoUpload';
 export { usePrintablePhoto } from './hooks/usePrintablePhoto';
-export type { PrintablePhoto } from './hooks/usePrintablePhoto';

@@ -1,2 +1,2 @@
 export { PinButton } from './components/PinButton';
-export { usePin, usePinAction } from './hooks/usePin';
+export { usePinAction } from './hooks/usePin';

@@ -1,6 +1,5 @@
 export { GuidelineList } from './components/GuidelineList';
 export { HiddenTag } from './components/HiddenTag';
-export { ReportSheet } from './components/ReportSheet';
 export { SuspendedCallout } from './components/SuspendedCallout';
 export { useBlocking } from './hooks/useBlocking';
 export { useSafetyChoices } from './hooks/useSafetyChoices';

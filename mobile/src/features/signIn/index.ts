@@ -1,4 +1,4 @@
-export { IntroductionFields, useIntroductionForm } from './components/IntroductionFields';
+export { IntroductionFields } from './components/IntroductionFields';
 export { useSignOut } from './hooks/useSignOut';
 export { IntroductionScreen } from './screens/IntroductionScreen';
 export { SignInAgainScreen } from './screens/SignInAgainScreen';
