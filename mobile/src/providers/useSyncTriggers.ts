@@ -1,27 +1,24 @@
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { sessionSlice } from '@/services/session/sessionSlice';
+import { addForegroundListener } from '@/utils/addForegroundListener';
 
 import type { OpenMember } from './openMember';
 
-/** Syncs at launch, on coming to the front, and when the network returns. */
+/** Syncs at launch, on returning to the foreground, and when the network returns. */
 export function useSyncTriggers({ sync, store }: OpenMember): void {
   useEffect(() => {
     sync.pacer.start();
-    const waking = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && sync.syncSoon(),
-    );
-    const network = addNetworkStateListener(({ isConnected }) => {
+    const foregroundSubscription = addForegroundListener(() => sync.syncSoon());
+    const networkSubscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected === false) store.dispatch(sessionSlice.actions.reached(false));
       // Even when it says "offline": only the server's answer settles that.
       sync.syncSoon();
     });
     return () => {
-      waking.remove();
-      network.remove();
+      foregroundSubscription.remove();
+      networkSubscription.remove();
       sync.pacer.stop();
     };
   }, [sync, store]);

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { useIsOnline, useMemberTools } from '@/services/session/hooks';
 import { useMemberSelector } from '@/services/store';
+import { addForegroundListener } from '@/utils/addForegroundListener';
 
 import { reconnectNow, socketOf } from './LiveSocket';
 import type { LiveSocket } from './LiveSocket';
@@ -34,12 +34,9 @@ export function useStayConnected(): void {
   useEffect(() => {
     if (isExpired) return;
     socket.connect();
-    const waking = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && reconnectNow(socket),
-    );
+    const foregroundSubscription = addForegroundListener(() => reconnectNow(socket));
     return () => {
-      waking.remove();
+      foregroundSubscription.remove();
       socket.disconnect();
     };
   }, [socket, isExpired]);

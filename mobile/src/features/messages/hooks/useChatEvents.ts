@@ -1,10 +1,10 @@
 import type { Message, ReadMark } from '@sunpatch/rules/messages/message';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useMemberTools } from '@/services/session/hooks';
 import { useSocket } from '@/services/socket/hooks';
 import { useMemberDispatch } from '@/services/store';
+import { addForegroundListener } from '@/utils/addForegroundListener';
 
 import { dropUnsent } from '../services/outgoing';
 import { messagesApi } from '../services/messagesApi';
@@ -12,14 +12,14 @@ import { chatActions } from '../slice';
 
 const { invalidateTags } = messagesApi.util;
 
-/** Takes in what the socket says, and catches up wherever it may have been silent. */
+/** Stores socket events, and refetches whenever some may have been missed. */
 export function useChatEvents(): void {
   const socket = useSocket();
   const dispatch = useMemberDispatch();
   const { memberId } = useMemberTools();
 
   useEffect(() => {
-    const catchUp = (): void => void dispatch(invalidateTags(['Conversations', 'History']));
+    const refetchChats = (): void => void dispatch(invalidateTags(['Conversations', 'History']));
 
     function onMessage(message: Message): void {
       dispatch(chatActions.heard({ message }));
@@ -32,12 +32,12 @@ export function useChatEvents(): void {
       if (mark.readerId === memberId) dispatch(invalidateTags(['Conversations']));
     }
 
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
-    socket.on('connect', catchUp).on('conversations:changed', catchUp);
+    const foregroundSubscription = addForegroundListener(refetchChats);
+    socket.on('connect', refetchChats).on('conversations:changed', refetchChats);
     socket.on('message:new', onMessage).on('message:read', onRead);
     return () => {
-      waking.remove();
-      socket.off('connect', catchUp).off('conversations:changed', catchUp);
+      foregroundSubscription.remove();
+      socket.off('connect', refetchChats).off('conversations:changed', refetchChats);
       socket.off('message:new', onMessage).off('message:read', onRead);
     };
   }, [socket, dispatch, memberId]);

@@ -1,10 +1,10 @@
 import { REMINDER_SWITCHES } from '@sunpatch/rules/plan/reminders';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useMemberSelector } from '@/services/store';
 import { selectOutbox } from '@/sync';
 import type { OutboxEntry } from '@/sync';
+import { addForegroundListener } from '@/utils/addForegroundListener';
 
 import { useDelivery } from './useDelivery';
 
@@ -26,10 +26,10 @@ export function usePermissionWatch(hasComing: boolean): void {
   const shouldAsk = permission === 'unasked' && hasComing && hasJustSetOne;
 
   useEffect(() => {
-    const check = (): unknown => register({ ask: false }).catch(console.error);
-    check();
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => waking.remove();
+    const refreshPermission = (): unknown => register({ ask: false }).catch(console.error);
+    refreshPermission();
+    const foregroundSubscription = addForegroundListener(refreshPermission);
+    return () => foregroundSubscription.remove();
   }, [register]);
 
   useEffect(() => {

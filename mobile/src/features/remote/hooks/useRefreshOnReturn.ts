@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+
+import { addForegroundListener } from '@/utils/addForegroundListener';
 
 /** For a tab, which stays mounted: runs when the member comes back to it, or to the app. */
 export function useRefreshOnReturn(refresh: () => unknown): void {
@@ -8,14 +9,13 @@ export function useRefreshOnReturn(refresh: () => unknown): void {
   const onReturn = useEffectEvent(refresh);
 
   useEffect(() => {
-    const stopWatching = navigation.addListener('focus', () => onReturn());
-    const waking = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && navigation.isFocused() && onReturn(),
-    );
+    const removeFocusListener = navigation.addListener('focus', () => onReturn());
+    const foregroundSubscription = addForegroundListener(() => {
+      if (navigation.isFocused()) onReturn();
+    });
     return () => {
-      stopWatching();
-      waking.remove();
+      removeFocusListener();
+      foregroundSubscription.remove();
     };
   }, [navigation]);
 }
