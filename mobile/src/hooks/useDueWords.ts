@@ -2,6 +2,7 @@ import { daysBetween, localDay } from '@sunpatch/rules/days';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from './useClock';
+import { useDayFormatter } from './useDayFormatter';
 import { useFormats } from './useFormats';
 
 type DueWords = {
@@ -13,25 +14,23 @@ type DueWords = {
   brief: (at: string) => string;
 };
 
-const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
-
 export function useDueWords(): DueWords {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
+  const formatDay = useDayFormatter(today);
 
-  function day(at: string): string {
-    const on = localDay(new Date(at));
-    const away = daysBetween(today, on);
-    const near = NEAR_DAYS[away + 1];
-    if (near) return t(`tasks.${near}`);
-    if (away > 0 && away < 7) return formats.day(on, 'weekdayShort');
-    return formats.day(on, on.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  function formatDueDay(at: string): string {
+    const day = localDay(new Date(at));
+    const daysAhead = daysBetween(today, day);
+    if (daysAhead === 1) return t('days.tomorrow');
+    if (daysAhead > 1 && daysAhead < 7) return formats.day(day, 'weekdayShort');
+    return formatDay(day);
   }
 
   return {
-    day,
-    full: (at) => `${day(at)}, ${formats.time(at)}`,
-    brief: (at) => (localDay(new Date(at)) === today ? formats.time(at) : day(at)),
+    day: formatDueDay,
+    full: (at) => `${formatDueDay(at)}, ${formats.time(at)}`,
+    brief: (at) => (localDay(new Date(at)) === today ? formats.time(at) : formatDueDay(at)),
   };
 }

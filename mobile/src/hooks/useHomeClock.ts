@@ -1,10 +1,10 @@
 import { homeMoment } from '@sunpatch/rules/care/homeClock';
 import type { HomeMoment, PetAtHome } from '@sunpatch/rules/care/homeClock';
-import { daysBetween } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
 import { useTranslation } from 'react-i18next';
 
 import { useMinute } from './useClock';
+import { useDayFormatter } from './useDayFormatter';
 import { useFormats } from './useFormats';
 
 export type HomeClock = {
@@ -21,12 +21,7 @@ export function useHomeClock(zone?: PetAtHome['timeZone']): HomeClock {
   const formats = useFormats();
   const now = useMinute();
   const today = homeMoment(zone, now).day;
-
-  function nameDay(day: Day): string {
-    if (day === today) return t('care.today');
-    if (daysBetween(day, today) === 1) return t('care.yesterday');
-    return formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
-  }
+  const formatDay = useDayFormatter(today);
 
   return {
     now,
@@ -34,7 +29,7 @@ export function useHomeClock(zone?: PetAtHome['timeZone']): HomeClock {
     when(moment, seenOn) {
       const { day, time } = typeof moment === 'string' ? homeMoment(zone, moment) : moment;
       const clock = formats.clock(time);
-      return day === seenOn ? clock : t('care.dayAndTime', { day: nameDay(day), time: clock });
+      return day === seenOn ? clock : t('care.dayAndTime', { day: formatDay(day), time: clock });
     },
   };
 }

@@ -1,27 +1,22 @@
 import { localDay } from '@sunpatch/rules/days';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { useMinute } from '@/hooks/useClock';
-import { useFormats } from '@/hooks/useFormats';
+import { useDayFormatter } from '@/hooks/useDayFormatter';
 
-const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 } as const;
-const UNITS = ['days', 'hours', 'minutes'] as const;
-
-/** How long ago an instant was, in brief. After a week, its date. */
+/** The time since `instant` in its largest whole unit or, after a week, its date. */
 export function useAge(instant: string): string {
   const { t } = useTranslation();
-  const formats = useFormats();
   const now = new Date(useMinute());
-  const then = new Date(instant);
-  const minutes = (now.getTime() - then.getTime()) / 60_000;
+  const formatDay = useDayFormatter(localDay(now));
+  const minutes = differenceInMinutes(now, instant);
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
 
-  if (minutes >= 7 * MINUTES_IN.days) {
-    return formats.day(
-      localDay(then),
-      then.getFullYear() === now.getFullYear() ? 'short' : 'medium',
-    );
-  }
-  const unit = UNITS.find((each) => minutes >= MINUTES_IN[each]);
-  if (!unit) return t('community.age.now');
-  return t(`community.age.${unit}`, { amount: Math.floor(minutes / MINUTES_IN[unit]) });
+  if (days >= 7) return formatDay(localDay(new Date(instant)));
+  if (days >= 1) return t('community.age.days', { amount: days });
+  if (hours >= 1) return t('community.age.hours', { amount: hours });
+  if (minutes >= 1) return t('community.age.minutes', { amount: minutes });
+  return t('community.age.now');
 }

@@ -12,10 +12,11 @@ import { Inline, Stack } from '@/components/layout/Stack';
 import { corner, leastHeight, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { InitialDisc } from '@/features/members';
+import { useToday } from '@/hooks/useClock';
+import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useFormats } from '@/hooks/useFormats';
 import { useMemberSelector } from '@/services/store';
 
-import { useDayWords } from '../hooks/useDayWords';
 import { selectDraft, selectUnsent } from '../services/outgoing';
 
 function usePreview({ id, member, blocked, unreadCount, lastMessage }: Conversation): string {
@@ -33,22 +34,26 @@ export function InboxRow({ conversation }: { conversation: Conversation }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, member, unreadCount, lastMessageAt } = conversation;
-  const time = useFormats().time(lastMessageAt);
-  const when = useDayWords(localDay(new Date(lastMessageAt)), 'short', time);
+  const formats = useFormats();
+  const today = useToday();
+  const formatDay = useDayFormatter(today);
+  const lastMessageDay = localDay(new Date(lastMessageAt));
+  const timeLabel =
+    lastMessageDay === today ? formats.time(lastMessageAt) : formatDay(lastMessageDay);
   const preview = usePreview(conversation).replace(/\s+/g, ' ');
   const hasUnsent = useMemberSelector((state) => selectUnsent(state, id).length > 0);
   const isUnread = unreadCount > 0;
-  const spoken = [
+  const labelParts = [
     member.displayName,
     isUnread && t('messages.unread', { count: unreadCount }),
     hasUnsent && t('common.notSent'),
-    when,
+    timeLabel,
     preview,
   ];
 
   return (
     <Touch
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={styles.row}
     >
@@ -59,7 +64,7 @@ export function InboxRow({ conversation }: { conversation: Conversation }): Reac
             {member.displayName}
           </Copy>
           <Copy variant="small" bold={isUnread} color={isUnread ? palette.link : undefined}>
-            {when}
+            {timeLabel}
           </Copy>
         </Inline>
         <Inline>

@@ -11,11 +11,12 @@ import { Problem } from '@/components/form/FieldFrame';
 import { Inline, Stack } from '@/components/layout/Stack';
 import { space } from '@/constants/measures';
 import { HiddenTag } from '@/features/safety';
+import { useToday } from '@/hooks/useClock';
+import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useFormats } from '@/hooks/useFormats';
 import { useIsLive } from '@/services/socket/hooks';
 import { useMemberDispatch } from '@/services/store';
 
-import { useDayWords } from '../hooks/useDayWords';
 import type { Line } from '../hooks/useLines';
 import { editUnsent, sendUnsent } from '../services/outgoing';
 import { OwnBubble, ReceivedBubble } from './Bubble';
@@ -23,9 +24,11 @@ import { OwnBubble, ReceivedBubble } from './Bubble';
 type Props = { line: Line; conversation: Conversation; onChoose: (messageId: string) => void };
 
 function DayChip({ day }: { day: Day }): ReactNode {
+  const formatDay = useDayFormatter(useToday());
+
   return (
     <Inline style={styles.day}>
-      <Tag label={useDayWords(day, 'weekdayAndDay')} />
+      <Tag label={formatDay(day, 'weekdayAndDay')} />
     </Inline>
   );
 }

@@ -4,8 +4,6 @@ import { measures, symptoms } from './measures';
 import { medicines } from './medicines';
 
 const care = {
-  today: 'Today',
-  yesterday: 'Yesterday',
   dayAndTime: '{{day}}, {{time}}',
   notYet: 'That time hasn’t come yet.',
 };

@@ -10,8 +10,6 @@ export const messages = {
   fromYou: 'You: {{text}}',
   draft: 'Draft: {{text}}',
   blockedPreview: 'You blocked this member',
-  today: 'Today',
-  yesterday: 'Yesterday',
 
   conversation: 'Conversation',
   closedTitle: 'This conversation can’t be opened',

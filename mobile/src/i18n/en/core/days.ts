@@ -1,0 +1,1 @@
+export const days = { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' };
