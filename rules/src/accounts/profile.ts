@@ -38,8 +38,10 @@ export const introductionSchema = object({
   bio: optionalText(MOST_CHARACTERS.bio),
 });
 
+export const situationFields = { stage: choice(STAGES), conditions: conditionsField };
+
 export const profileChangeSchema = introductionSchema
-  .shape({ stage: choice(STAGES), conditions: conditionsField, discoverable: flag() })
+  .shape({ ...situationFields, discoverable: flag() })
   .partial();
 
 export type ProfileChange = InferType<typeof profileChangeSchema>;

@@ -1,15 +1,13 @@
-import { introductionSchema, STAGES } from '@sunpatch/rules/accounts/profile';
-import { conditionsField } from '@sunpatch/rules/conditions';
-import { choice } from '@sunpatch/rules/input/fields';
+import { introductionSchema, situationFields } from '@sunpatch/rules/accounts/profile';
 import type { InferType } from 'yup';
 
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/services/session/hooks';
 
-const schema = introductionSchema.shape({ stage: choice(STAGES), conditions: conditionsField });
+const schema = introductionSchema.shape(situationFields);
 
-export type OwnProfileForm = CheckedForm<InferType<typeof schema>>;
+type OwnProfileForm = CheckedForm<InferType<typeof schema>>;
 
 export function useOwnProfileForm(): OwnProfileForm {
   const { displayName, bio, stage, conditions } = useProfile();

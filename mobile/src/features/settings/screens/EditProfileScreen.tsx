@@ -6,13 +6,13 @@ import { Callout } from '@/components/common/Callout';
 import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Page } from '@/components/layout/Page';
+import { SituationFields } from '@/features/discover';
 import { IntroductionFields } from '@/features/signIn';
 import { useToast } from '@/hooks/useToast';
 import { useChangeProfile, useIsOnline } from '@/services/session/hooks';
 import { useDraft } from '@/services/storage/useDraft';
 import type { StackProps } from '@/types/routes';
 
-import { SituationFields } from '../components/SituationFields';
 import { useOwnProfileForm } from '../hooks/useOwnProfileForm';
 
 export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): ReactNode {
@@ -23,7 +23,7 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): Re
   const form = useOwnProfileForm();
   const draft = useDraft(form, 'profile');
 
-  async function save(change: ProfileChange): Promise<void> {
+  async function saveProfile(change: ProfileChange): Promise<void> {
     await changeProfile(change);
     draft.forget();
     toast(t('settings.profileSaved'));
@@ -31,7 +31,7 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): Re
   }
 
   return (
-    <Page title={t('settings.profile')} footer={<SubmitButton form={form} onSave={save} />}>
+    <Page title={t('settings.profile')} footer={<SubmitButton form={form} onSave={saveProfile} />}>
       {!isOnline && (
         <Callout
           tone="plain"
@@ -41,7 +41,12 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): Re
       )}
       <DraftCallout draft={draft} />
       <IntroductionFields form={form} />
-      <SituationFields form={form} />
+      <SituationFields
+        control={form.control}
+        stageLabel={t('settings.stage')}
+        conditionsLabel={t('settings.conditions')}
+        conditionsHint={t('settings.onlyIfDiscoverable')}
+      />
     </Page>
   );
 }

@@ -6,8 +6,6 @@ export const settings = {
   stage: 'Where you are now',
   conditions: 'Conditions you have experience of',
   onlyIfDiscoverable: 'Others see your stage and conditions only while discovery is on.',
-  suggested: 'From your pets: {{conditions}}',
-  addSuggested: 'Add',
   data: 'Your data',
   about: 'About Sunpatch',
   contact: 'Contact us',
