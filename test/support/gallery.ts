@@ -1,6 +1,6 @@
 import { SAMPLE_MEMBERS, seedSamples } from '../../dev/samples';
+import { expectAccessible } from './accessibility';
 import { test as base } from './fixtures';
-import { expectAccessible } from './screen';
 
 /** Tests that walk the sample members' screens. */
 export const test = base.extend({

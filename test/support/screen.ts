@@ -1,5 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect } from '@playwright/test';
 import { join } from 'node:path';
 
 import { APP_FOLDER } from './appServer';
@@ -75,27 +73,4 @@ export function storedKeys(page) {
     const keys = await result(database.transaction('keyval').objectStore('keyval').getAllKeys());
     return [...keys, ...Object.keys(localStorage).filter((key) => key.endsWith('token'))];
   });
-}
-
-/** Waits out sheets and toasts that are still fading in. */
-export function settle(page) {
-  return page.waitForFunction(() =>
-    [
-      ...document.querySelectorAll('[data-testid=modal-surface], [role=status][style*=opacity]'),
-    ].every(({ style }) => style.opacity === '1'),
-  );
-}
-
-export async function expectAccessible(page) {
-  await settle(page);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .exclude('iframe')
-    .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-    ),
-  ).toEqual([]);
 }

@@ -66,24 +66,6 @@ export function PageHeader({ title, home, actions = [] }: PageHeaderProps): Reac
   );
 }
 
-/** "Get help now" and Settings, as Today and Plan show them. */
-export function useHomeActions(): HeaderAction[] {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return [
-    {
-      glyph: 'call-outline',
-      label: t('common.getHelp'),
-      onPress: () => navigation.navigate('Help'),
-    },
-    {
-      glyph: 'settings-outline',
-      label: t('common.settings'),
-      onPress: () => navigation.navigate('Settings'),
-    },
-  ];
-}
-
 const styles = StyleSheet.create({
   header: {
     minHeight: leastHeight.header,

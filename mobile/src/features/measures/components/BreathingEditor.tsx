@@ -7,8 +7,8 @@ import { NumberField } from '@/components/form/NumberField';
 
 import { useMeasureForm } from '../hooks/useMeasureForm';
 import type { EditorProps } from '../hooks/useMeasureForm';
+import { AboveLimitCallout } from './AboveLimitCallout';
 import { BreathCounter } from './BreathCounter';
-import { AboveLimitCallout } from './BreathingLimit';
 import { EntryPage } from './EntryPage';
 
 export function BreathingEditor({ pet, entry }: EditorProps<'breathing'>): ReactNode {

@@ -6,8 +6,10 @@ import { Tag } from '@/components/common/Tag';
 import type { HeldPet } from '@/features/pets';
 import { useHomeClock } from '@/hooks/useHomeClock';
 
+import { useBreathingLimit } from '../hooks/useBreathingLimit';
 import { useMeasureHistory } from '../hooks/useMeasureHistory';
-import { AboveLimitCallout, BreathingLimit, useBreathingLimit } from './BreathingLimit';
+import { AboveLimitCallout } from './AboveLimitCallout';
+import { BreathingLimit } from './BreathingLimit';
 import { HistoryList } from './HistoryList';
 import { LatestCard } from './LatestCard';
 import { MeasureChart } from './MeasureChart';

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { careKinds } from '@sunpatch/rules/care/kinds';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { Callout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { NumberField } from '@/components/form/NumberField';
@@ -13,25 +11,9 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/modal/Sheet';
 import type { HeldPet } from '@/features/pets';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useRecord, useSync } from '@/sync';
+import { useSync } from '@/sync';
 
-export function useBreathingLimit(petId: string): number | undefined {
-  return useRecord('breathingLimit', { petId }).record?.rate;
-}
-
-export function AboveLimitCallout({ petId, rate }: { petId: string; rate: number }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const limit = useBreathingLimit(petId);
-  if (limit === undefined || !(rate > limit)) return null;
-  return (
-    <Callout
-      glyph="call-outline"
-      message={t('measures.breathing.above', { rate, limit })}
-      action={{ label: t('common.getHelp'), onPress: () => navigation.navigate('Help') }}
-    />
-  );
-}
+import { useBreathingLimit } from '../hooks/useBreathingLimit';
 
 function LimitForm({ petId, onDone }: { petId: string; onDone: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Segments } from '@/components/common/Segments';
 import { Page } from '@/components/layout/Page';
-import { useHomeActions } from '@/components/layout/PageHeader';
+import { useHomeActions } from '@/components/layout/useHomeActions';
 import { space } from '@/constants/measures';
 import { useChosenPet } from '@/features/pets';
 import { ArticleShelves } from '@/features/resources';

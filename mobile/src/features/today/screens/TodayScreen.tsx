@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/layout/Page';
-import { useHomeActions } from '@/components/layout/PageHeader';
+import { useHomeActions } from '@/components/layout/useHomeActions';
 import { TodaysAssessmentCard } from '@/features/assessments';
 import { DoubleDoseNotices, OtherPetsDueDoses, TodaysCare } from '@/features/care';
 import { SignReachedCard } from '@/features/decisions';

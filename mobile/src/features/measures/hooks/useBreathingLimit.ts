@@ -1,0 +1,5 @@
+import { useRecord } from '@/sync';
+
+export function useBreathingLimit(petId: string): number | undefined {
+  return useRecord('breathingLimit', { petId }).record?.rate;
+}
