@@ -58,14 +58,18 @@ export function homeMoment(zone: Zone, instant: number | string): HomeMoment {
 }
 
 /**
- * When the home's clock shows a time. One that it shows twice counts the first time, and one that
- * it jumps over counts as though the clock had not been changed yet.
+ * Converts a wall-clock time in `zone` to epoch milliseconds. A time that a clock change repeats or
+ * skips uses the UTC offset from before the change.
  */
 export function instantAtHome(zone: Zone, { day, time }: HomeMoment): number {
-  const wall = Date.parse(`${day}T${time}:00Z`);
-  const [before, after] = [-24, 24].map((hours) => getUtcOffsetMs(zone, wall + hours * HOUR_MS));
-  const fits = (offset: number): boolean => getUtcOffsetMs(zone, wall - offset) === offset;
-  return wall - (before === after || fits(before!) || !fits(after!) ? before! : after!);
+  const wallClockMs = Date.parse(`${day}T${time}:00Z`);
+  const offsetBefore = getUtcOffsetMs(zone, wallClockMs - 24 * HOUR_MS);
+  const offsetAfter = getUtcOffsetMs(zone, wallClockMs + 24 * HOUR_MS);
+  if (offsetBefore === offsetAfter) return wallClockMs - offsetBefore;
+
+  const isValidOffset = (offset: number): boolean =>
+    getUtcOffsetMs(zone, wallClockMs - offset) === offset;
+  return wallClockMs - ([offsetBefore, offsetAfter].find(isValidOffset) ?? offsetBefore);
 }
 
 /** Whether this device's clock differs from the home's. */

@@ -11,7 +11,7 @@ import type { Bound, FieldWords } from './FieldFrame';
 
 type Props = FieldWords & { options: readonly Option<string | number | null>[] };
 
-/** Chooses several when the field holds a list, and otherwise one. */
+/** A multiple choice if the field's value is an array, and otherwise a single choice. */
 export function ChipField<Values extends FieldValues>({
   control,
   name,
@@ -19,26 +19,29 @@ export function ChipField<Values extends FieldValues>({
   ...words
 }: Bound<Values> & Props): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const several = Array.isArray(field.value);
-  const chosen: unknown[] = several ? field.value : [field.value];
+  const isMultiple = Array.isArray(field.value);
+  const selectedValues: unknown[] = isMultiple ? field.value : [field.value];
 
-  function choose(value: unknown): void {
-    const values = options.map((option) => option.value);
+  /** Adds or removes `value`. The result keeps the order of `options`. */
+  function toggleValue(value: unknown): void {
+    const nextValues = new Set(selectedValues);
+    if (nextValues.has(value)) nextValues.delete(value);
+    else nextValues.add(value);
     field.onChange(
-      several ? values.filter((each) => chosen.includes(each) !== (each === value)) : value,
+      options.filter((option) => nextValues.has(option.value)).map((option) => option.value),
     );
   }
 
   return (
     <FieldFrame {...words} error={fieldState.error?.message}>
-      <Inline wrap role={several ? 'group' : 'radiogroup'} aria-label={words.label}>
+      <Inline wrap role={isMultiple ? 'group' : 'radiogroup'} aria-label={words.label}>
         {options.map(({ value, label }) => (
           <ChoiceChip
             key={String(value)}
-            role={several ? 'checkbox' : 'radio'}
+            role={isMultiple ? 'checkbox' : 'radio'}
             label={label}
-            chosen={chosen.includes(value)}
-            onPress={() => choose(value)}
+            chosen={selectedValues.includes(value)}
+            onPress={() => (isMultiple ? toggleValue(value) : field.onChange(value))}
           />
         ))}
       </Inline>

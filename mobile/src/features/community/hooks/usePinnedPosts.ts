@@ -17,25 +17,29 @@ export function usePinnedPosts(ids: readonly string[]): PostTitle[] {
     skip: ids.length === 0,
     refetchOnMountOrArgChange: true,
   });
-  useRefreshOnReturn(() => query.isUninitialized || query.refetch());
-  const [kept, keep] = useKept<Titles>('pinnedPosts');
-  const answer = query.isFetching || query.isError ? undefined : query.currentData;
+  useRefreshOnReturn(() => {
+    if (!query.isUninitialized) void query.refetch();
+  });
+  const [savedTitles, setSavedTitles] = useKept<Titles>('pinnedPosts');
+  const freshPosts = query.isFetching || query.isError ? undefined : query.currentData;
 
   const titles = useMemberSelector((state): Titles => {
-    if (answer) return Object.fromEntries(answer.map(({ id, title }) => [id, title]));
-    const { latest } = selectPosts(state);
-    const known = ids.map((id) => {
-      const post = latest[id]?.post;
-      if (post === null || post?.hidden) return [id];
-      // A post that the server's last answer left out stays out, whatever an older list held.
-      return [id, kept?.[id] ?? (query.currentData ? undefined : post?.title)];
-    });
-    return Object.fromEntries(known.filter(([, title]) => title));
+    if (freshPosts) return Object.fromEntries(freshPosts.map(({ id, title }) => [id, title]));
+
+    const cachedTitles: Titles = {};
+    for (const id of ids) {
+      const post = selectPosts(state).latest[id]?.post;
+      if (post === null || post?.hidden) continue;
+      // The last response overrides the store, which can still hold a post that it omitted.
+      const title = savedTitles?.[id] ?? (query.currentData ? undefined : post?.title);
+      if (title) cachedTitles[id] = title;
+    }
+    return cachedTitles;
   }, shallowEqual);
 
   useEffect(() => {
-    if (!shallowEqual(titles, kept ?? {})) keep(titles);
-  }, [titles, kept, keep]);
+    if (!shallowEqual(titles, savedTitles ?? {})) setSavedTitles(titles);
+  }, [titles, savedTitles, setSavedTitles]);
 
   return ids.flatMap((id) => (titles[id] ? [{ id, title: titles[id] }] : []));
 }

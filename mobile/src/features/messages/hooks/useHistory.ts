@@ -20,15 +20,21 @@ export type History = {
   isLoadingEarlier: boolean;
 };
 
-const MOST_SAVED = 100;
+const MAX_SAVED_MESSAGES = 100;
 
 // Android refuses a stored value over 2 MB, which a hundred of the longest messages would pass.
-const MOST_SAVED_UNITS = 200_000;
+const MAX_SAVED_CODE_UNITS = 200_000;
 
-function newestOf(messages: Message[]): Message[] {
-  let units = 0;
-  const newestFirst = messages.slice(-MOST_SAVED).reverse();
-  return newestFirst.filter(({ body }) => (units += body.length) <= MOST_SAVED_UNITS).reverse();
+/** Returns the newest `messages` that are within both limits, oldest first. */
+function getMessagesToSave(messages: Message[]): Message[] {
+  const messagesToSave: Message[] = [];
+  let codeUnitCount = 0;
+  for (const message of messages.slice(-MAX_SAVED_MESSAGES).reverse()) {
+    codeUnitCount += message.body.length;
+    if (codeUnitCount > MAX_SAVED_CODE_UNITS) break;
+    messagesToSave.unshift(message);
+  }
+  return messagesToSave;
 }
 
 export function useHistory(conversationId: string): History {
@@ -47,7 +53,7 @@ export function useHistory(conversationId: string): History {
   );
   const saved = useSavedCopy(
     `messages/${conversationId}`,
-    useMemo(() => live && newestOf(live.messages), [live]),
+    useMemo(() => live && getMessagesToSave(live.messages), [live]),
   );
   const thread = useMemo(() => live ?? (saved && mergeThread(saved, heard)), [live, saved, heard]);
 
@@ -61,7 +67,9 @@ export function useHistory(conversationId: string): History {
     isCurrent: live?.hasGap === false,
     error,
     retry: refetch,
-    loadEarlier: () => void (query.hasNextPage && !error && query.fetchNextPage()),
+    loadEarlier() {
+      if (query.hasNextPage && !error) void query.fetchNextPage();
+    },
     isLoadingEarlier: query.isFetchingNextPage,
   };
 }

@@ -10,13 +10,16 @@ export function useSyncNudges(): void {
 
   useEffect(() => {
     const syncSoon = (): void => sync.syncSoon();
-    // The server turns a socket away only when its token has ended, which a sync then confirms.
-    const onClosed = (): void => void (socket.active || syncSoon());
+    // The socket stops reconnecting only if its token was rejected. A sync then gets the 401.
+    function syncIfRejected(): void {
+      if (!socket.active) syncSoon();
+    }
+
     socket.on('connect', syncSoon).on('sync:nudge', syncSoon);
-    socket.on('disconnect', onClosed).on('connect_error', onClosed);
+    socket.on('disconnect', syncIfRejected).on('connect_error', syncIfRejected);
     return () => {
       socket.off('connect', syncSoon).off('sync:nudge', syncSoon);
-      socket.off('disconnect', onClosed).off('connect_error', onClosed);
+      socket.off('disconnect', syncIfRejected).off('connect_error', syncIfRejected);
     };
   }, [socket, sync]);
 }
