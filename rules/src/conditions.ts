@@ -1,4 +1,5 @@
 import { choice, list } from './input/fields';
+import { isDistinct } from './input/isDistinct';
 
 export const CONDITIONS = [
   'cancer',
@@ -15,5 +16,5 @@ export type Condition = (typeof CONDITIONS)[number];
 export const conditionsField = list(choice(CONDITIONS), CONDITIONS.length).test(
   'distinct',
   'Please choose each condition once.',
-  (chosen) => !chosen || new Set(chosen).size === chosen.length,
+  isDistinct,
 );

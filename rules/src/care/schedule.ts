@@ -4,12 +4,11 @@ import type { InferType } from 'yup';
 import { daysBetween, shiftDay } from '../days';
 import type { Day } from '../days';
 import { choice, clockTime, day, flag, list, wholeNumber } from '../input/fields';
+import { isDistinct } from '../input/isDistinct';
 
 export const REPEATS = ['daily', 'weekdays', 'interval', 'as_needed'] as const;
 export const MOST_TIMES_A_DAY = 12;
 export const MOST_DAYS_APART = 365;
-
-const isDistinct = (items?: unknown[]): boolean => !items || new Set(items).size === items.length;
 
 export const scheduleSchema = object({
   repeat: choice(REPEATS),

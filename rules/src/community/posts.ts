@@ -4,6 +4,7 @@ import type { InferType } from 'yup';
 import { CONDITIONS } from '../conditions';
 import type { Condition } from '../conditions';
 import { choice, list, optionalText, text, uuid } from '../input/fields';
+import { isDistinct } from '../input/isDistinct';
 import { MOST_CHARACTERS } from '../limits';
 import type { Byline } from './members';
 
@@ -60,11 +61,7 @@ export const postContentSchema = object({
     missing: 'Please write your post.',
   }),
   photoKeys: list(uuid(), MOST_POST_PHOTOS)
-    .test(
-      'distinct',
-      'Please add each photo once.',
-      (keys) => new Set(keys).size === (keys?.length ?? 0),
-    )
+    .test('distinct', 'Please add each photo once.', isDistinct)
     .optional(),
   petId: uuid().notRequired(),
 });
