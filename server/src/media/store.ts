@@ -1,4 +1,5 @@
 import { Disk, errors } from 'flydrive';
+import type { DriveFile } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 
@@ -42,6 +43,19 @@ async function openBucket(settings: Settings): Promise<MediaStore> {
 
 export function openMediaStore(settings: Settings): Promise<MediaStore> {
   return settings.MEDIA_DIR ? openFolder(settings.MEDIA_DIR) : openBucket(settings);
+}
+
+/** Yields the files directly under `directory`, one page of the store's listing at a time. */
+export async function* listFilePages(
+  store: MediaStore,
+  directory: string,
+): AsyncGenerator<DriveFile[]> {
+  let paginationToken: string | undefined;
+  do {
+    const page = await store.listAll(directory, { paginationToken });
+    yield [...page.objects].filter((entry) => entry.isFile);
+    paginationToken = page.paginationToken;
+  } while (paginationToken);
 }
 
 export function isStorageFault(error: unknown): error is Error {

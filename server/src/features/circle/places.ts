@@ -1,8 +1,9 @@
 import { MOST_PETS } from '@sunpatch/rules/limits';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { StreamRole } from '../../access/streams';
 import type { Queries } from '../../db/connect';
+import { countPets } from '../pets/countPets';
 import { streamMembers } from '../sync/tables';
 
 const isPresent = isNull(streamMembers.endedAt);
@@ -20,11 +21,5 @@ export async function hasRoomForPet(
   memberId: string,
   role: StreamRole,
 ): Promise<boolean> {
-  const held = and(
-    eq(streamMembers.memberId, memberId),
-    eq(streamMembers.role, role),
-    ne(streamMembers.streamId, memberId),
-    isPresent,
-  );
-  return (await tx.$count(streamMembers, held)) < MOST_PETS;
+  return (await countPets(tx, memberId, role)) < MOST_PETS;
 }

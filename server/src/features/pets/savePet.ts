@@ -1,26 +1,21 @@
 import { MOST_PETS } from '@sunpatch/rules/limits';
 import { Refusal } from '@sunpatch/rules/refusals';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '../../db/connect';
 import { takeTurn } from '../../db/locks';
 import type { ServerParts } from '../../parts';
 import { openStream } from '../sync/streams';
-import { streamMembers, streams } from '../sync/tables';
+import { streams } from '../sync/tables';
 import { writeRecord } from '../sync/write';
 import type { MemberWrite } from '../sync/write';
+import { countPets } from './countPets';
 
 function openPetStream(db: Database, petId: string, ownerId: string): Promise<boolean> {
   return db.transaction(async (tx) => {
     await takeTurn(tx, `pets:${ownerId}`);
     if (!(await openStream(tx, petId, ownerId))) return false;
-    const owned = and(
-      eq(streamMembers.memberId, ownerId),
-      eq(streamMembers.role, 'owner'),
-      ne(streamMembers.streamId, ownerId),
-      isNull(streamMembers.endedAt),
-    );
-    if ((await tx.$count(streamMembers, owned)) > MOST_PETS) {
+    if ((await countPets(tx, ownerId, 'owner')) > MOST_PETS) {
       throw new Refusal('conflict', `An account can hold up to ${MOST_PETS} pets.`);
     }
     return true;

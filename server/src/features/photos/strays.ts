@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { listFilePages } from '../../media/store';
 import type { ServerParts } from '../../parts';
 import { PHOTO_FOLDERS } from './files';
 import { media } from './tables';
@@ -17,16 +18,13 @@ export async function registerStrayPhotos({
   db,
   media: store,
 }: Pick<ServerParts, 'db' | 'media'>): Promise<void> {
-  let paginationToken: string | undefined;
-  do {
-    const page = await store.listAll(PHOTO_FOLDERS.full, { paginationToken });
-    const keys = [...page.objects].flatMap(({ name }) => PHOTO_NAME.exec(name)?.[1] ?? []);
+  for await (const files of listFilePages(store, PHOTO_FOLDERS.full)) {
+    const keys = files.flatMap(({ name }) => PHOTO_NAME.exec(name)?.[1] ?? []);
     await db
       .insert(media)
       .select(
         sql`select unnest(${sql.param(keys)}::uuid[]), null, 'stray', 0, ${KEPT_UNTIL}, now()`,
       )
       .onConflictDoNothing();
-    ({ paginationToken } = page);
-  } while (paginationToken);
+  }
 }

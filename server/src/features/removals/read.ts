@@ -3,6 +3,7 @@ import { choice, flag, instant, uuid } from '@sunpatch/rules/input/fields';
 import pLimit from 'p-limit';
 import { object } from 'yup';
 
+import { listFilePages } from '../../media/store';
 import type { MediaStore } from '../../media/store';
 import { REMOVALS_FOLDER } from './record';
 import type { RecordedRemoval } from './record';
@@ -29,21 +30,17 @@ function parseLine(line: string): RecordedRemoval {
   return checked.value as RecordedRemoval;
 }
 
-async function* storedLines(media: MediaStore): AsyncGenerator<string> {
-  const inTurn = pLimit(8);
-  let paginationToken: string | undefined;
-  do {
-    const page = await media.listAll(REMOVALS_FOLDER, { paginationToken });
-    const files = [...page.objects].filter((entry) => entry.isFile);
-    yield* await Promise.all(files.map((file) => inTurn(() => file.get())));
-    ({ paginationToken } = page);
-  } while (paginationToken);
+async function* readStoredLines(media: MediaStore): AsyncGenerator<string> {
+  const limit = pLimit(8);
+  for await (const files of listFilePages(media, REMOVALS_FOLDER)) {
+    yield* await Promise.all(files.map((file) => limit(() => file.get())));
+  }
 }
 
 /** Every removal that the media store or the log knows of, once each and oldest first. */
 export async function readRemovals(media: MediaStore, log: Lines): Promise<RecordedRemoval[]> {
   const found = new Map<string, RecordedRemoval>();
-  for (const lines of [log, storedLines(media)]) {
+  for (const lines of [log, readStoredLines(media)]) {
     for await (const line of lines) {
       if (!MENTION.test(line)) continue;
       const removal = parseLine(line);
