@@ -12,6 +12,7 @@ import {
   deleteDose,
 } from '../support/care';
 import { addCarer } from '../support/circle';
+import { expectFieldError } from '../support/expectFieldError';
 import { buildSampleContent, putRecord, SAMPLE_DAY } from '../support/sampleRecords';
 
 const backend = await startBackend();
@@ -100,9 +101,7 @@ describe('validation', () => {
     ['breathing', 'rate', { rate: 22.5 }],
     ['symptom', 'note', { note: ' ' }],
   ])('a %s with an invalid %s returns 400 for that field', async (kind, fieldName, overrides) => {
-    const { status, body } = await putRecord(owner, pet, kind, overrides);
-    expect(status).toBe(400);
-    expect(Object.keys(body.error.fields)).toEqual([fieldName]);
+    expectFieldError(await putRecord(owner, pet, kind, overrides), fieldName);
   });
 });
 

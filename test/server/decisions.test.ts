@@ -4,6 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { startBackend } from '../support/backend';
 import { daysAgo, stamp } from '../support/callers';
 import { addCarer } from '../support/circle';
+import { expectFieldError } from '../support/expectFieldError';
 import { createPetOwner } from '../support/petOwner';
 
 const backend = await startBackend();
@@ -74,6 +75,5 @@ test.each([
 ])('a 400 names the field when %s %s', async (fieldName, _, path, content) => {
   const { member, pet } = await createPetOwner(backend);
   const response = await member.put(`/pets/${pet.id}/${path}`, { ...content, updatedAt: stamp() });
-  expect(response.status).toBe(400);
-  expect(Object.keys(response.body.error.fields)).toEqual([fieldName]);
+  expectFieldError(response, fieldName);
 });

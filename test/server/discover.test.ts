@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
+import { readAll } from '../support/community';
 
 let backend, sam;
 beforeAll(async () => {
@@ -99,16 +100,7 @@ describe('pagination', () => {
     ),
   );
 
-  async function fetchAllMatches() {
-    const matches = [];
-    let cursor = '';
-    while (cursor !== null) {
-      const { body } = await sam.get(`/discover?cursor=${cursor}`);
-      matches.push(...body.items);
-      cursor = body.nextCursor;
-    }
-    return matches;
-  }
+  const fetchAllMatches = () => readAll(sam, '/discover');
 
   test('returns every tied member', async () => {
     const memberIds = (await fetchAllMatches()).map(({ id }) => id);

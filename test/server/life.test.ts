@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { startBackend } from '../support/backend';
 import { daysAgo, stamp } from '../support/callers';
+import { expectFieldError } from '../support/expectFieldError';
 
 const PET_FIELDS = { name: 'Biscuit', species: 'Dog', conditions: [] };
 
@@ -17,10 +18,8 @@ beforeEach(async () => {
   petPath = `/pets/${pet.id}`;
 });
 
-async function expectFieldError(path, content, expectedField) {
-  const { status, body } = await member.put(path, { ...content, updatedAt: stamp() });
-  expect(status).toBe(400);
-  expect(Object.keys(body.error.fields)).toEqual([expectedField]);
+async function expectInvalidPut(path, content, expectedField) {
+  expectFieldError(await member.put(path, { ...content, updatedAt: stamp() }), expectedField);
 }
 
 describe('validation', () => {
@@ -32,23 +31,23 @@ describe('validation', () => {
     ['a future takenOn', { takenOn: daysAgo(-7) }, 'takenOn'],
   ])('rejects a memory with %s', async (_, fields, expectedField) => {
     const content = { kind: 'text', caption: 'The gate', ...fields };
-    await expectFieldError(`${petPath}/memories/${randomUUID()}`, content, expectedField);
+    await expectInvalidPut(`${petPath}/memories/${randomUUID()}`, content, expectedField);
   });
 
   test('rejects a milestone on February 30', async () => {
     const content = { title: 'Home', date: '2024-02-30', yearlyReminder: true };
-    await expectFieldError(`${petPath}/milestones/${randomUUID()}`, content, 'date');
+    await expectInvalidPut(`${petPath}/milestones/${randomUUID()}`, content, 'date');
   });
 
   test('rejects a tribute of 10,001 characters', async () => {
-    await expectFieldError(`${petPath}/tribute`, { body: 'a'.repeat(10_001) }, 'body');
+    await expectInvalidPut(`${petPath}/tribute`, { body: 'a'.repeat(10_001) }, 'body');
   });
 
   test.each([
     ['before birthDate', '2012-06-01'],
     ['in the future', daysAgo(-7)],
   ])('rejects a passedOn %s', async (_, passedOn) => {
-    await expectFieldError(`${petPath}/passing`, { passedOn }, 'passedOn');
+    await expectInvalidPut(`${petPath}/passing`, { passedOn }, 'passedOn');
   });
 
   test('accepts a passedOn equal to birthDate', async () => {
@@ -57,11 +56,11 @@ describe('validation', () => {
   });
 
   test('rejects a vetPhone with no digits', async () => {
-    await expectFieldError(petPath, { ...PET_FIELDS, vetPhone: 'on the fridge' }, 'vetPhone');
+    await expectInvalidPut(petPath, { ...PET_FIELDS, vetPhone: 'on the fridge' }, 'vetPhone');
   });
 
   test('rejects an unknown timeZone', async () => {
-    await expectFieldError(petPath, { ...PET_FIELDS, timeZone: 'Mars/Olympus' }, 'timeZone');
+    await expectInvalidPut(petPath, { ...PET_FIELDS, timeZone: 'Mars/Olympus' }, 'timeZone');
   });
 
   test.each([

@@ -3,15 +3,11 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
 import { stamp } from '../support/callers';
+import { expectFieldError } from '../support/expectFieldError';
 import { addTask } from '../support/plan';
 
 const backend = await startBackend();
 afterAll(backend.stop);
-
-function expectFieldError({ status, body }, fieldName) {
-  expect(status).toBe(400);
-  expect(Object.keys(body.error.fields)).toEqual([fieldName]);
-}
 
 describe('POST /devices', () => {
   const registerDevice = (caller, token) => caller.post('/devices', { token, platform: 'ios' });
