@@ -5,7 +5,7 @@ import { openMember } from '@/providers/openMember';
 import { selectOutbox } from '@/sync';
 
 /** AsyncStorage as Android has it: a value over 2 MB can't be kept. `beforeChange` may throw. */
-function memoryStorage() {
+export function memoryStorage() {
   const values = new Map();
   const storage = {
     values,
