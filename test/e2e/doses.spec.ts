@@ -142,6 +142,22 @@ test('reminders follow the home time zone on a device elsewhere', async ({ backe
   await expect.poll(scheduled(page, 'at')).toContain(toIsoInstant(pet, today, '20:00'));
 });
 
+test('a lapsed dose is recorded at its due time after confirmation', async ({
+  backend,
+  openApp,
+}) => {
+  const owner = await backend.member();
+  await addMedicine(owner, await owner.addPet({ timeZone: 'UTC' }));
+  const page = await openApp(owner, { timezoneId: 'UTC', now: '2026-03-06T20:05:00Z' });
+
+  await press(page, `Mark given: ${MORNING_DOSE}`);
+  await press(dialog(page), 'Save');
+
+  await expect
+    .poll(() => pullRecords(owner, 'dose'))
+    .toMatchObject([{ at: '2026-03-06T08:00:00.000Z' }]);
+});
+
 test('a late-evening dose stays on Today after midnight', async ({ backend, openApp }) => {
   const owner = await backend.member();
   await addMedicine(owner, await owner.addPet({ timeZone: 'UTC' }), { times: ['23:00'] });

@@ -1,5 +1,5 @@
 import { comingDoseReminders } from '@sunpatch/rules/care/doseReminders';
-import { doseInstant, tallyDoses } from '@sunpatch/rules/care/doses';
+import { doseInstant, doseSlots, getSlotTiming, tallyDoses } from '@sunpatch/rules/care/doses';
 import { findDoubleDoses } from '@sunpatch/rules/care/doubleDoses';
 import { describe, expect, test } from 'vitest';
 
@@ -9,6 +9,28 @@ const PET = { id: 'pet', timeZone: 'UTC', passedOn: null, isOwn: true };
 const TODAY = '2027-03-05';
 const NOW = Date.parse(`${TODAY}T12:00Z`);
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
+
+describe('getSlotTiming', () => {
+  function getTimings(medicines, time) {
+    const slots = doseSlots({ pet: PET, medicines, doses: [] }, { from: TODAY, to: TODAY });
+    return slots.map((slot) => getSlotTiming(PET, slot, slots, Date.parse(`${TODAY}T${time}Z`)));
+  }
+
+  test.each([
+    ['07:59', ['later', 'later']],
+    ['08:00', ['due', 'later']],
+    ['14:00', ['due', 'later']],
+    ['14:01', ['lapsed', 'later']],
+    ['20:00', ['lapsed', 'due']],
+  ])('at %s, the 08:00 and 20:00 slots are %j', (time, expected) => {
+    expect(getTimings([buildMedicine()], time)).toEqual(expected);
+  });
+
+  test('ignores the slots of another medicine', () => {
+    const medicines = [buildMedicine({ times: ['08:00'] }), buildMedicine({ times: ['09:00'] })];
+    expect(getTimings(medicines, '10:00')).toEqual(['due', 'due']);
+  });
+});
 
 describe('tallyDoses', () => {
   // Six doses fall due between `createdAt` and `NOW`.

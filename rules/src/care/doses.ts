@@ -73,6 +73,27 @@ export function doseSlots<Row extends Dose>(
   );
 }
 
+export type SlotTiming = 'later' | 'due' | 'lapsed';
+
+/**
+ * `slot` is `lapsed` once its medicine's next entry in the sorted `slots` is nearer to `now`, so
+ * that two doses of one medicine are never `due` together.
+ */
+export function getSlotTiming(
+  pet: PetAtHome,
+  slot: DoseSlot,
+  slots: readonly DoseSlot[],
+  now: number,
+): SlotTiming {
+  const dueAt = instantAtHome(pet.timeZone, slot);
+  if (now < dueAt) return 'later';
+  const nextSlot = slots.find(
+    ({ medicineId, key }) => medicineId === slot.medicineId && key > slot.key,
+  );
+  if (!nextSlot) return 'due';
+  return instantAtHome(pet.timeZone, nextSlot) - now < now - dueAt ? 'lapsed' : 'due';
+}
+
 /** When a dose was given, from the time alone. An evening dose in the small hours was a late one. */
 export function doseInstant(
   pet: PetAtHome,

@@ -1,4 +1,5 @@
-import { instantAtHome } from '@sunpatch/rules/care/homeClock';
+import { getSlotTiming } from '@sunpatch/rules/care/doses';
+import type { SlotTiming } from '@sunpatch/rules/care/doses';
 import type { Day } from '@sunpatch/rules/days';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +52,9 @@ export function DoseList({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
 
   const isPast = day < today;
   const isLiving = pet.status === 'living';
+  const getTiming = (slot: Slot): SlotTiming | 'past' =>
+    isPast ? 'past' : getSlotTiming(pet, slot, slots, now);
+  const isSlotDue = (slot: Slot): boolean => slot.records.length === 0 && getTiming(slot) === 'due';
   const groups = groupByTime(slots);
   const unscheduled = asNeeded.filter(({ records }) => isLiving || records.length > 0);
 
@@ -61,13 +65,16 @@ export function DoseList({ pet, day }: { pet: HeldPet; day: Day }): ReactNode {
       {isLiving && <LastSyncedLines pet={pet} />}
       {groups.map((group) => {
         const title = formatMoment(group[0]!, day);
-        const isDue = instantAtHome(pet.timeZone, group[0]!) <= now;
-        const timing = isPast ? 'past' : isDue ? 'due' : 'later';
-        const hasUnrecordedSlot = isLiving && group.some(({ records }) => records.length === 0);
         return (
-          <Group key={title} title={title} isDue={hasUnrecordedSlot && timing === 'due'}>
+          <Group key={title} title={title} isDue={isLiving && group.some(isSlotDue)}>
             {group.map((slot) => (
-              <SlotTile key={slot.key} pet={pet} slot={slot} timeLabel={title} timing={timing} />
+              <SlotTile
+                key={slot.key}
+                pet={pet}
+                slot={slot}
+                timeLabel={title}
+                timing={getTiming(slot)}
+              />
             ))}
           </Group>
         );

@@ -1,4 +1,4 @@
-import { instantAtHome } from '@sunpatch/rules/care/homeClock';
+import { getSlotTiming } from '@sunpatch/rules/care/doses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +13,9 @@ import { useDosesOfDay } from '../hooks/useDosesOfDay';
 function DueDosesCallout({ pet, onShow }: { pet: HeldPet; onShow: () => void }): ReactNode {
   const { t } = useTranslation();
   const { now, today } = useHomeClock(pet.timeZone);
-  const dueSlots = useDosesOfDay(pet, today).slots.filter(
-    (slot) => slot.records.length === 0 && instantAtHome(pet.timeZone, slot) <= now,
+  const { slots } = useDosesOfDay(pet, today);
+  const dueSlots = slots.filter(
+    (slot) => slot.records.length === 0 && getSlotTiming(pet, slot, slots, now) === 'due',
   );
   if (dueSlots.length === 0) return null;
 

@@ -1,7 +1,8 @@
+import type { SlotTiming } from '@sunpatch/rules/care/doses';
 import { instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { DOSE_OUTCOMES } from '@sunpatch/rules/care/kinds';
 import type { DoseOutcome } from '@sunpatch/rules/care/kinds';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,6 +18,8 @@ import { useDevice } from '@/services/device/DeviceServices';
 import { useSync } from '@/sync';
 
 import type { Slot } from '../hooks/useDosesOfDay';
+import { DoseSheet } from './DoseSheet';
+import type { DoseDraft } from './DoseSheet';
 import { DoseTile } from './DoseTile';
 
 type Props = {
@@ -24,8 +27,8 @@ type Props = {
   slot: Slot;
   /** The formatted due time of `slot`. */
   timeLabel: string;
-  /** A dose on a `past` day is recorded at its due time, any other at the current time. */
-  timing: 'past' | 'due' | 'later';
+  /** A `lapsed` slot, or one on a `past` day, is recorded at its due time instead of now. */
+  timing: SlotTiming | 'past';
 };
 
 function SlotTileView({ pet, slot, timeLabel, timing }: Props): ReactNode {
@@ -34,11 +37,24 @@ function SlotTileView({ pet, slot, timeLabel, timing }: Props): ReactNode {
   const sync = useSync();
   const doseLabel = t('doses.named', { name: slot.name, when: timeLabel });
   const givenVariant = timing === 'due' ? 'primary' : 'outline';
+  const [unconfirmedDose, setUnconfirmedDose] = useState<DoseDraft>();
 
-  function recordDose(outcome: DoseOutcome): Promise<void> {
-    const at = timing === 'past' ? new Date(instantAtHome(pet.timeZone, slot)) : new Date();
-    const entry = { petId: pet.id, id: newId(), dueTime: slot.time, at: at.toISOString() };
-    return sync.save('dose', { ...slot, ...entry, outcome });
+  async function recordDose(outcome: DoseOutcome): Promise<void> {
+    const isBackdated = timing === 'past' || timing === 'lapsed';
+    const recordedAt = isBackdated ? new Date(instantAtHome(pet.timeZone, slot)) : new Date();
+    const at = recordedAt.toISOString();
+    const dose = { ...slot, petId: pet.id, id: newId(), dueTime: slot.time, at, outcome };
+    // A lapsed dose may have been given on time or only just now, so the member confirms the time.
+    if (timing === 'lapsed' && outcome === 'given') setUnconfirmedDose(dose);
+    else await sync.save('dose', dose);
+  }
+
+  function renderTag(): ReactNode {
+    if (slot.records.length > 1) {
+      return <Tag tone="difficult" glyph="alert-circle" label={t('doses.recordedTwice')} />;
+    }
+    const isUnrecorded = slot.records.length === 0 && pet.status === 'living';
+    return isUnrecorded && timing === 'lapsed' && <Tag label={t('doses.notRecorded')} />;
   }
 
   const buttons = DOSE_OUTCOMES.map((outcome) => {
@@ -59,16 +75,7 @@ function SlotTileView({ pet, slot, timeLabel, timing }: Props): ReactNode {
   });
 
   return (
-    <DoseTile
-      pet={pet}
-      of={slot}
-      named={doseLabel}
-      tag={
-        slot.records.length > 1 && (
-          <Tag tone="difficult" glyph="alert-circle" label={t('doses.recordedTwice')} />
-        )
-      }
-    >
+    <DoseTile pet={pet} of={slot} named={doseLabel} tag={renderTag()}>
       {slot.records.length === 0 && (
         <Inline wrap style={styles.choices}>
           {pet.status === 'living' ? (
@@ -77,6 +84,9 @@ function SlotTileView({ pet, slot, timeLabel, timing }: Props): ReactNode {
             <Copy variant="quiet">{t('doses.notRecorded')}</Copy>
           )}
         </Inline>
+      )}
+      {unconfirmedDose && (
+        <DoseSheet pet={pet} dose={unconfirmedDose} onClose={() => setUnconfirmedDose(undefined)} />
       )}
     </DoseTile>
   );
