@@ -54,6 +54,25 @@ test('tapping a notification opens its task', async ({ backend, openApp }) => {
   await expect(field(page, 'What needs doing')).toHaveValue('Pill');
 });
 
+test('a passing withdraws only that pet’s delivered notifications', async ({
+  backend,
+  openApp,
+}) => {
+  const { member, pet } = await createPetOwner(backend);
+  const dueAt = inHours(5);
+  await addTask(member, { title: 'Pill', petId: pet.id, dueAt, remind: true });
+  await addTask(member, { title: 'Call Jo', petId: null, dueAt, remind: true });
+  const page = await openApp(member, { prepare: allowNotifications, now: Date.now() });
+  const getDelivered = async () => (await notifications(page)).delivered;
+  await expect.poll(scheduled(page)).toHaveLength(2);
+  await page.clock.setSystemTime(dueAt);
+  await expect.poll(getDelivered).toHaveLength(2);
+
+  await markPetRemembered(member, pet);
+
+  await expect.poll(getDelivered).toMatchObject([{ title: 'Call Jo' }]);
+});
+
 test('a notification that cold-starts the app opens its task', async ({ backend, openApp }) => {
   const { member, task } = await createOwnerWithTask(backend);
   const page = await openApp(member, { prepare: allowNotifications });

@@ -17,6 +17,8 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: async () => mockScheduledRequests.clear(),
@@ -76,6 +78,20 @@ describe('scheduleLocal', () => {
   test('dismisses delivered notifications when withdrawShown is set', async () => {
     await gateway.scheduleLocal([], { withdrawShown: true });
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('dismisses only the delivered notifications of withdrawPetIds', async () => {
+    await gateway.scheduleLocal([
+      { ...buildReminder('a'), petId: 'biscuit' },
+      { ...buildReminder('b'), petId: 'olive' },
+    ]);
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue(
+      [...mockScheduledRequests.values()].map((request) => ({ request })),
+    );
+
+    await gateway.scheduleLocal([], { withdrawPetIds: ['biscuit'] });
+
+    expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['a']]);
   });
 });
 

@@ -62,11 +62,13 @@ export function createBrowserGateway(): PushGateway {
       return () => listeners.delete(listener);
     },
 
-    async scheduleLocal(reminders, { withdrawShown } = {}) {
+    async scheduleLocal(reminders, { withdrawShown, withdrawPetIds = [] } = {}) {
       deliverDue();
       change({ scheduled: reminders.filter(({ at }) => Date.parse(at) > Date.now()) });
-      if (!withdrawShown) return;
-      change({ delivered: [] });
+      if (!withdrawShown && withdrawPetIds.length === 0) return;
+      const isWithdrawn = ({ petId }: LocalReminder): boolean =>
+        withdrawShown || withdrawPetIds.some((id) => id === petId);
+      change({ delivered: read().delivered.filter((reminder) => !isWithdrawn(reminder)) });
       withdrawBanners();
     },
   };

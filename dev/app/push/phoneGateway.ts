@@ -14,17 +14,25 @@ const MIN_TRIGGER_DELAY_MS = 2_000;
 
 async function replaceSchedule(reminders: LocalReminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { id, at, title, body, link } of reminders) {
+  for (const { id, at, title, body, link, petId } of reminders) {
     if (Date.parse(at) <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { link } },
+      content: { title, body, sound: true, data: { link, petId } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: Math.max(Date.parse(at), Date.now() + MIN_TRIGGER_DELAY_MS),
         channelId: CHANNEL_ID,
       },
     });
+  }
+}
+
+async function dismissPetNotifications(petId: string): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.content.data?.petId === petId) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
   }
 }
 
@@ -90,13 +98,14 @@ export function createPhoneGateway(): PushGateway {
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
 
-    async scheduleLocal(reminders, { withdrawShown } = {}) {
+    async scheduleLocal(reminders, { withdrawShown, withdrawPetIds = [] } = {}) {
       // Calls are serialized so that an older `reminders` list cannot overwrite a newer one.
       pendingReplacement = Promise.allSettled([pendingReplacement]).then(() =>
         replaceSchedule(reminders),
       );
       await pendingReplacement;
       if (withdrawShown) await Notifications.dismissAllNotificationsAsync();
+      for (const petId of withdrawPetIds) await dismissPetNotifications(petId);
     },
   };
 }

@@ -6,6 +6,14 @@ export type LocalReminder = {
   body: string;
   /** Names what a tap should open. */
   link: string;
+  petId: string | null;
+};
+
+type ScheduleOptions = {
+  /** Dismisses every delivered notification. */
+  withdrawShown?: boolean;
+  /** Dismisses the delivered notifications whose `petId` is listed. */
+  withdrawPetIds?: string[];
 };
 
 export type ReceivedPush = { link: string; tapped: boolean };
@@ -24,6 +32,6 @@ export interface PushGateway {
   }): Promise<PushPermission>;
   /** Returns a function that stops listening. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
-  /** Replaces everything that was scheduled. `withdrawShown` also clears what has been delivered. */
-  scheduleLocal(reminders: LocalReminder[], options?: { withdrawShown?: boolean }): Promise<void>;
+  /** Replaces every scheduled notification with `reminders`. */
+  scheduleLocal(reminders: LocalReminder[], options?: ScheduleOptions): Promise<void>;
 }

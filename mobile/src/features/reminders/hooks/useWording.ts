@@ -21,6 +21,7 @@ export function useWording(): (reminder: Reminder) => LocalReminder {
         title: t(`reminders.titles.${kind}`, values),
         body: t(`reminders.bodies.${kind}`, values),
         link: linkOf(reminder),
+        petId,
       };
     },
     [t, pets],
