@@ -2,7 +2,7 @@ import { daysAgo } from '../support/callers';
 import { addConflictingNotes } from '../support/conflicts';
 import { expect, test } from '../support/fixtures';
 import { createPetOwner } from '../support/petOwner';
-import { button, press } from '../support/screen';
+import { button, field, press, shown } from '../support/screen';
 
 async function openConflict({ backend, openApp }, losingNote, winningNote) {
   const { member, pet } = await createPetOwner(backend);
@@ -10,6 +10,25 @@ async function openConflict({ backend, openApp }, losingNote, winningNote) {
   const getAssessment = async () => (await member.get(`/pets/${pet.id}/assessments`)).body.items[0];
   return { page: await openApp(member), getAssessment };
 }
+
+test('Today shows the winning note beside the other version', async ({ backend, openApp }) => {
+  const { page } = await openConflict({ backend, openApp }, 'Hid', 'Was sick');
+
+  await expect(shown(page, /^(Was sick|Hid)$/)).toHaveText(['Was sick', 'Hid']);
+});
+
+test('a note written elsewhere while the form is open is kept', async ({ backend, openApp }) => {
+  const { member, addAssessment } = await createPetOwner(backend);
+  await addAssessment(daysAgo(1), 8);
+  const page = await openApp(member);
+  await press(page, 'Log today', 'Start from last entry');
+  await addAssessment(daysAgo(0), 5, { note: 'From the tablet' });
+
+  await field(page, 'Note (optional)').fill('From the phone');
+  await press(page, 'Save', 'Done');
+
+  await expect(shown(page, /^From the (phone|tablet)$/)).toHaveCount(2);
+});
 
 test('Use this version swaps the two notes', async ({ backend, openApp }) => {
   const { page, getAssessment } = await openConflict({ backend, openApp }, 'Hid', 'Was sick');

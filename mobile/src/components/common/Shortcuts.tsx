@@ -19,7 +19,7 @@ export function Shortcuts({ items }: Props): ReactNode {
       {items.map(({ glyph, label, onPress }) => (
         <Card key={label} onPress={onPress} style={styles.tile}>
           <Glyph name={glyph} size={glyphSize.large} color={palette.link} />
-          <Copy variant="label" centered>
+          <Copy variant="label" centered style={styles.label}>
             {label}
           </Copy>
         </Card>
@@ -37,4 +37,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
     paddingVertical: space.medium,
   },
+  // Gives every tile the same flex basis at the default font scale, so that rows align.
+  label: { minWidth: 78 },
 });

@@ -47,6 +47,7 @@ export function TodaysAssessmentCard({ pet }: { pet: HeldPet }): ReactNode {
       >
         <Copy variant="quiet">{entry ? dayLabel : t('today.notLoggedYet', { day: dayLabel })}</Copy>
         {entry && <DayTotal entry={entry} />}
+        {entry?.note ? <Copy numberOfLines={3}>{entry.note}</Copy> : null}
         {entry && <AddedBy record={entry} />}
         <WeekRow days={eachDay(week)}>
           {(day) => (
