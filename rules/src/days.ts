@@ -16,8 +16,9 @@ function utcDay(time: number): Day {
 }
 
 export function isDay(text: string): boolean {
-  const time = /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
-  return !Number.isNaN(time) && utcDay(time) === text;
+  if (!/^(19|20|21)\d\d-(0[1-9]|1[0-2])-\d\d$/.test(text)) return false;
+  // An out-of-range day of the month parses as NaN or overflows into another month.
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** The day on this device's calendar at a moment. */

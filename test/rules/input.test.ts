@@ -2,6 +2,7 @@ import { introductionSchema } from '@sunpatch/rules/accounts/profile';
 import { codeAnswerSchema } from '@sunpatch/rules/accounts/signIn';
 import { checkInput } from '@sunpatch/rules/input/check';
 import { KIND_NAMES, KINDS, rulesOf } from '@sunpatch/rules/sync/kinds';
+import { writeMarksSchema } from '@sunpatch/rules/sync/records';
 import { assert, constantFrom, jsonValue, property } from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -49,6 +50,16 @@ test.each(['1 0', '7', 7.5, 11, -1, null, undefined, [7]])(
     expect(Object.keys(fields)).toEqual(['scores.pain']);
   },
 );
+
+test.each([
+  '2027-01-02T00:00:00.000Z',
+  '2027-01-02T00:00Z',
+  '2027-01-02T01:00:00.000+01:00',
+  '2027-01-01T24:00:00.000Z',
+])('the instant %s is normalized to UTC with milliseconds', (updatedAt) => {
+  const { value } = checkInput(writeMarksSchema, { updatedAt });
+  expect(value.updatedAt).toBe('2027-01-02T00:00:00.000Z');
+});
 
 test('unknown fields are refused, whatever they are called', () => {
   const { fields } = checkInput(

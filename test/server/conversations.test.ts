@@ -118,7 +118,7 @@ test('the list pages newest first, and the badge counts past its first page', as
 
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(ids);
   expect(second.nextCursor).toBeNull();
-  expect((await sam.get('/conversations/unread')).body).toEqual({ unreadCount: 22 });
+  expect((await sam.get('/unread-count')).body).toEqual({ unreadCount: 22 });
 });
 
 test.each(['x', '-1', '1.5', '99999999999'])('the cursor %s is refused by name', async (cursor) => {

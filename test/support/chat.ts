@@ -13,7 +13,7 @@ export async function startChat(backend, { martaUrl = backend.url, ...martasProf
       socket,
       say: (body, id) => socket.say(conversation, body, id),
       inbox: async () => (await member.get('/conversations')).body.items,
-      unread: async () => (await member.get('/conversations/unread')).body.unreadCount,
+      unread: async () => (await member.get('/unread-count')).body.unreadCount,
       read: (query = '') => member.post(`/conversations/${conversation.id}/read${query}`),
       /** The newest page, oldest first. */
       history: async () =>

@@ -13,6 +13,7 @@ import { findTextProblem } from './characters';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^.{10}T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const NORMALIZED_INSTANT = /^.{10}T([01]\d|2[0-3]):\d\d:\d\d\.\d{3}Z$/;
 const NEEDED = 'This is needed.';
 
 type TextRule = { most: number; least?: number; missing: string };
@@ -31,6 +32,11 @@ function judged(findProblem: (text: string) => string | null): StringSchema {
 
 function isInstant(text: string): boolean {
   return INSTANT.test(text) && isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+}
+
+function normalizeInstant(text: string): string {
+  if (NORMALIZED_INSTANT.test(text) || !isInstant(text)) return text;
+  return new Date(text).toISOString();
 }
 
 export function text({ most, least = 1, missing }: TextRule): StringSchema<string> {
@@ -62,9 +68,7 @@ export function day(missing = 'Please choose a date.'): StringSchema<string> {
 
 export function instant(): StringSchema<string> {
   const field = judged((value) => (isInstant(value) ? null : 'That isn’t a valid date and time.'));
-  return tidied(field, (typed) =>
-    isInstant(typed) ? new Date(typed).toISOString() : typed,
-  ).required(NEEDED);
+  return tidied(field, normalizeInstant).required(NEEDED);
 }
 
 /** `HH:mm` on a 24-hour clock. */

@@ -1,14 +1,14 @@
-import type { Profile } from '@sunpatch/rules/accounts/profile';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
+import type { SessionMember } from '../features/accounts/sessions';
 import { profiles } from '../features/accounts/tables';
 import { reports } from '../features/moderation/tables';
 import type { MemberRef } from './blocks';
 import { assertNotSuspended } from './suspension';
 
-export function assertModerator(member: Profile): void {
+export function assertModerator(member: SessionMember): void {
   if (!member.isModerator) throw new Refusal('forbidden', 'Only moderators can do that.');
   assertNotSuspended(member);
 }

@@ -1,10 +1,10 @@
-import type { Profile } from '@sunpatch/rules/accounts/profile';
 import type { PostType } from '@sunpatch/rules/community/posts';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
 import type { Queries } from '../db/connect';
+import type { SessionMember } from '../features/accounts/sessions';
 import { posts } from '../features/community/tables';
 import type { comments } from '../features/community/tables';
 import { pets } from '../features/pets/tables';
@@ -35,17 +35,17 @@ export function photoIsPosted(viewer: MemberRef, key: string | SQLWrapper): SQL<
   return sql`(exists (${inPost}) or exists (${ofPet}))`;
 }
 
-export function assertMayPost(member: Profile, type: PostType): void {
+export function assertMayPost(member: SessionMember, type: PostType): void {
   if (type !== 'expert_tip' || member.isExpert) return;
   throw new Refusal('forbidden', 'Only expert contributors can post expert tips.');
 }
 
 /** Linking makes a pet's name and photo public, which is not for a carer to decide. */
-export async function assertMayLinkPet(db: Queries, member: Profile, petId: string): Promise<void> {
+export async function assertMayLinkPet(db: Queries, member: SessionMember, petId: string): Promise<void> {
   await requirePet(db, member.id, petId, 'owner');
 }
 
-export function assertAuthor(member: Profile, authorId: string | null): void {
+export function assertAuthor(member: SessionMember, authorId: string | null): void {
   if (authorId === member.id) return;
   throw new Refusal('forbidden', 'Only the member who wrote that can change it.');
 }

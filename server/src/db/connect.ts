@@ -65,6 +65,9 @@ export function connectDatabase(settings: Settings, log: Logger): Database {
     {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
+      // Closing an idle connection would discard its prepared statements.
+      idleTimeoutMillis: 0,
+      keepAliveInitialDelayMillis: 10_000,
       statement_timeout: settings.QUERY_TIMEOUT_MS,
       // Client-side timeout, for an unresponsive server that can't apply `statement_timeout`.
       query_timeout: settings.QUERY_TIMEOUT_MS + 1_000,

@@ -1,6 +1,7 @@
-import type { Profile } from '@sunpatch/rules/accounts/profile';
 import type { Context, Hono } from 'hono';
 
-export type RouteEnv = { Variables: { member: Profile; tokenHash: string } };
+import type { SessionMember } from '../features/accounts/sessions';
+
+export type RouteEnv = { Variables: { member: SessionMember; tokenHash: string } };
 export type Routes = Hono<RouteEnv>;
 export type RouteContext = Context<RouteEnv>;

@@ -43,10 +43,10 @@ export async function readForm(c: Context): Promise<Record<string, string | unde
   return Object.fromEntries(new URLSearchParams(await c.req.text()));
 }
 
-/** A parameter left empty counts as left out. */
-export function readQuery<S extends AnyObjectSchema>(c: Context, schema: S): InferType<S> {
-  const given = Object.entries(c.req.query()).filter(([, value]) => value !== '');
-  return parseInput(schema, Object.fromEntries(given));
+/** Every query parameter is optional, and an empty value counts as absent. */
+export function readQuery<S extends AnyObjectSchema>(c: Context, schema: S): Partial<InferType<S>> {
+  const parameters = Object.entries(c.req.query()).filter(([, value]) => value !== '');
+  return parameters.length === 0 ? {} : parseInput(schema, Object.fromEntries(parameters));
 }
 
 /** An id from the path. One that can't exist is not found, like any other. */

@@ -26,7 +26,7 @@ function targetConversation(pathSuffix = '') {
 export const MESSAGE_ROUTES = [
   { name: 'GET /discover', expected: MEMBER_READ },
   { name: 'GET /conversations', expected: MEMBER_READ },
-  { name: 'GET /conversations/unread', expected: MEMBER_READ },
+  { name: 'GET /unread-count', expected: MEMBER_READ },
   {
     name: 'POST /conversations',
     expected: { ...MEMBER_WRITE, blocked: 'blocked', owner: 'invalid_input' },

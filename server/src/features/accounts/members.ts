@@ -1,4 +1,5 @@
 import type { Profile } from '@sunpatch/rules/accounts/profile';
+import { Refusal } from '@sunpatch/rules/refusals';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
@@ -21,6 +22,13 @@ async function chooseId(tx: Queries, previous?: Previous): Promise<string> {
   const isFree = (await tx.$count(streams, eq(streams.id, previous.memberId))) === 0;
   const wasDeleted = await belongedToDeletedAccount(tx, previous.memberId);
   return wasRestored && isFree && !wasDeleted ? previous.memberId : randomUUID();
+}
+
+/** Throws `signed_out` if the account was deleted after the token was checked. */
+export async function readOwnProfile(db: Queries, memberId: string): Promise<Profile> {
+  const [profile] = await db.select().from(profiles).where(eq(profiles.id, memberId));
+  if (!profile) throw new Refusal('signed_out', 'Please sign in again.');
+  return profile;
 }
 
 export function findOrCreateMember(

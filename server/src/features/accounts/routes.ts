@@ -12,7 +12,7 @@ import type { ServerParts } from '../../parts';
 import { renameInCircles } from '../circle/roster';
 import { redeemCode, sendCode } from './codes';
 import { belongedToDeletedAccount } from './deletedMarks';
-import { findOrCreateMember } from './members';
+import { findOrCreateMember, readOwnProfile } from './members';
 import { beginSession } from './sessions';
 import { profiles, sessions } from './tables';
 
@@ -53,12 +53,12 @@ export function accountRoutes(app: Routes, parts: ServerParts): void {
     return c.body(null, 204);
   });
 
-  app.get('/me', (c) => c.json(c.get('member')));
+  app.get('/me', async (c) => c.json(await readOwnProfile(db, c.get('member').id)));
 
   app.patch('/me', async (c) => {
     const member = c.get('member');
     const change = await readBody(c, profileChangeSchema);
-    if (Object.keys(change).length === 0) return c.json(member);
+    if (Object.keys(change).length === 0) return c.json(await readOwnProfile(db, member.id));
     const [profile] = await db
       .update(profiles)
       .set(change)

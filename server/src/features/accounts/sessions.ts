@@ -7,16 +7,22 @@ import type { Database, Queries } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { profiles, sessions } from './tables';
 
-export type Session = { member: Profile; tokenHash: string };
+/** The profile fields that access checks need. Every request reads them. */
+export type SessionMember = Pick<Profile, 'id' | 'isExpert' | 'isModerator' | 'suspended'>;
+
+export type Session = { member: SessionMember; tokenHash: string };
 
 export const SESSION_IS_LIVE = sql`${sessions.lastUsedAt} > now() - interval '90 days'`;
 
 const sessionByHash = prepared((db) =>
   db
     .select({
-      member: profiles,
-      // Noting every use would turn each read into a write.
-      needsNoting: sql<boolean>`${sessions.lastUsedAt} < now() - interval '1 hour'`,
+      id: profiles.id,
+      isExpert: profiles.isExpert,
+      isModerator: profiles.isModerator,
+      suspended: profiles.suspended,
+      // Updating `lastUsedAt` on every request would turn each read into a write.
+      isRenewalDue: sql<boolean>`${sessions.lastUsedAt} < now() - interval '1 hour'`,
     })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.memberId))
@@ -32,10 +38,12 @@ export async function beginSession(db: Queries, memberId: string): Promise<strin
 
 export async function findSession(db: Database, token: string): Promise<Session | null> {
   const tokenHash = hash('sha256', token);
-  const [found] = await sessionByHash(db).execute({ tokenHash });
-  if (!found) return null;
-  if (found.needsNoting) {
+  const [row] = await sessionByHash(db).execute({ tokenHash });
+  if (!row) return null;
+
+  const { id, isExpert, isModerator, suspended, isRenewalDue } = row;
+  if (isRenewalDue) {
     await db.update(sessions).set({ lastUsedAt: NOW }).where(eq(sessions.tokenHash, tokenHash));
   }
-  return { member: found.member, tokenHash };
+  return { member: { id, isExpert, isModerator, suspended }, tokenHash };
 }

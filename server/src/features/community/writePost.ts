@@ -1,4 +1,3 @@
-import type { Profile } from '@sunpatch/rules/accounts/profile';
 import { MOST_POSTS_A_DAY } from '@sunpatch/rules/community/posts';
 import type { NewPost, PostContent, Reaction } from '@sunpatch/rules/community/posts';
 import { and, eq } from 'drizzle-orm';
@@ -9,6 +8,7 @@ import { assertAuthor, assertMayLinkPet, assertMayPost } from '../../access/post
 import { NOW } from '../../db/columns';
 import type { Database, Queries } from '../../db/connect';
 import { isRetry } from '../../db/retries';
+import type { SessionMember } from '../accounts/sessions';
 import { spendAllowance } from '../allowances/spend';
 import type { Allowance } from '../allowances/spend';
 import { claimPhotos } from '../photos/claim';
@@ -26,7 +26,7 @@ const POSTS: Allowance = {
 
 async function checkContent(
   tx: Queries,
-  member: Profile,
+  member: SessionMember,
   { type, petId, photoKeys = [] }: PostContent,
   stored?: PostRow,
 ): Promise<void> {
@@ -39,7 +39,7 @@ async function checkContent(
 /** Resolves to the post's id. */
 export function publishPost(
   db: Database,
-  member: Profile,
+  member: SessionMember,
   { id = randomUUID(), ...content }: NewPost,
 ): Promise<string> {
   return db.transaction(async (tx) => {
@@ -53,7 +53,7 @@ export function publishPost(
 
 export function editPost(
   db: Database,
-  member: Profile,
+  member: SessionMember,
   id: string,
   change: Partial<PostContent>,
 ): Promise<void> {
@@ -70,7 +70,7 @@ export function editPost(
   });
 }
 
-export function deletePost(db: Database, member: Profile, id: string): Promise<void> {
+export function deletePost(db: Database, member: SessionMember, id: string): Promise<void> {
   return db.transaction(async (tx) => {
     assertAuthor(member, (await lockPost(tx, member.id, id)).authorId);
     await tx.delete(posts).where(eq(posts.id, id));

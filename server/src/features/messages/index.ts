@@ -33,7 +33,7 @@ export const messagesFeature: Feature = {
       return c.json(await conversationOf(c, id));
     });
 
-    app.get('/conversations/unread', async (c) =>
+    app.get('/unread-count', async (c) =>
       c.json({ unreadCount: await countUnread(db, c.get('member').id) }),
     );
 

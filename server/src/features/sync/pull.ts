@@ -1,4 +1,3 @@
-import type { Profile } from '@sunpatch/rules/accounts/profile';
 import { KIND_NAMES } from '@sunpatch/rules/sync/kinds';
 import type { KindName } from '@sunpatch/rules/sync/kinds';
 import type { Change, PullPage, PullRequest } from '@sunpatch/rules/sync/pull';
@@ -7,6 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connect';
 import { prepared } from '../../db/prepared';
+import { profiles } from '../accounts/tables';
 import { recordJson } from './recordJson';
 import { columnsOf, storageOf, streamFieldOf } from './registry';
 import { streamMembers, streams, syncEpoch } from './tables';
@@ -22,9 +22,12 @@ const streamsOfMember = prepared((db) =>
       id: streams.id,
       rev: streams.rev,
       endedAt: streamMembers.endedAt,
+      // Null except in the row of the member's own stream, which has the member's id.
+      profile: profiles,
     })
     .from(streamMembers)
     .innerJoin(streams, eq(streams.id, streamMembers.streamId))
+    .leftJoin(profiles, eq(profiles.id, streams.id))
     .crossJoin(syncEpoch)
     .where(eq(streamMembers.memberId, sql.placeholder('memberId')))
     .prepare('streams_of_member'),
@@ -53,32 +56,33 @@ async function readChanges(db: Database, spans: Span[]): Promise<Change[]> {
 
 export async function pullPage(
   db: Database,
-  profile: Profile,
+  memberId: string,
   request: PullRequest,
 ): Promise<PullPage | null> {
-  const known = await streamsOfMember(db).execute({ memberId: profile.id });
-  const epoch = known[0]?.epoch;
-  if (!epoch) return null;
+  const memberStreams = await streamsOfMember(db).execute({ memberId });
+  const ownStream = memberStreams.find(({ id }) => id === memberId);
+  if (!ownStream?.profile) return null;
+  const { epoch, profile } = ownStream;
   const sameEpoch = (request.epoch ?? epoch) === epoch;
-  const held = new Map(request.streams?.map(({ id, rev }) => [id, sameEpoch ? rev : 0]));
+  const clientRevs = new Map(request.streams?.map(({ id, rev }) => [id, sameEpoch ? rev : 0]));
 
   const spans: Span[] = [];
-  let room = REVISIONS_PER_PAGE;
+  let remainingRevisions = REVISIONS_PER_PAGE;
   let more = false;
-  for (const stream of known.filter(({ endedAt }) => !endedAt)) {
-    const after = held.get(stream.id) ?? 0;
-    const rev = Math.min(stream.rev, after + room);
+  for (const stream of memberStreams.filter(({ endedAt }) => !endedAt)) {
+    const after = clientRevs.get(stream.id) ?? 0;
+    const rev = Math.min(stream.rev, after + remainingRevisions);
     more ||= rev < stream.rev;
     if (rev <= after) continue;
     spans.push({ id: stream.id, after, rev });
-    room -= rev - after;
+    remainingRevisions -= rev - after;
   }
 
   return {
     epoch,
     profile,
     streams: spans.map(({ id, rev }) => ({ id, rev })),
-    ended: known.filter(({ id, endedAt }) => endedAt && held.has(id)).map(({ id }) => id),
+    ended: memberStreams.filter(({ id, endedAt }) => endedAt && clientRevs.has(id)).map(({ id }) => id),
     changes: await readChanges(db, spans),
     more,
     serverTime: new Date().toISOString(),

@@ -93,7 +93,7 @@ export async function writeRecord(
   const rules = rulesOf(kind);
   const streamId = streamOf(kind, key, memberId);
   const streamField = streamFieldOf(kind);
-  const rowKey = { ...key, [streamField]: streamId };
+  const rowKey = { [streamField]: streamId, ...key };
 
   assertStampHasCome(write.updatedAt);
   const petId = (key.petId ?? content?.petId) as string | null | undefined;
@@ -110,12 +110,9 @@ export async function writeRecord(
     const { winner, otherVersions, changes } = resolveWrite(stored, write, rules.keptText);
     if (stored && !changes) return stored;
     const fields = winner === 'write' ? await admit(db, write, standing) : stored;
-    const record = await swapRow(
-      db,
-      kind,
-      { ...fields, ...rowKey, otherVersions },
-      stored?.rev ?? 0,
-    );
+    // In V8, an object literal that starts with a spread is several times slower to extend.
+    const row = Object.assign({}, fields, rowKey, { otherVersions });
+    const record = await swapRow(db, kind, row, stored?.rev ?? 0);
     if (!record) continue;
 
     events.emit('streamChanged', streamId);

@@ -21,7 +21,7 @@ export const messagesApi = blockAwareApi
         providesTags: ['Conversations', 'Blocks'],
       }),
       unreadMessages: build.query<{ unreadCount: number }, void>({
-        query: () => ({ url: '/conversations/unread' }),
+        query: () => ({ url: '/unread-count' }),
         providesTags: ['Conversations', 'Blocks'],
       }),
       conversation: build.query<Conversation, string>({
