@@ -3,8 +3,8 @@ import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'v
 import { startBackend } from '../support/backend';
 import { daysAgo, scoresOf, stamp } from '../support/callers';
 import { startChat } from '../support/chat';
+import { createSharedPet } from '../support/circle';
 import { writePost } from '../support/community';
-import { createSharedPet } from '../support/sharedPet';
 
 let backend;
 
