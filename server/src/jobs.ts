@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 
+import { runWithSchemaLock } from './db/migrate';
 import type { Feature } from './features/feature';
 import type { ServerParts } from './parts';
 
@@ -11,10 +12,17 @@ export async function startJobs(
   const { settings, log } = parts;
   const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 2 });
   boss.on('error', (fault) => log.warn({ fault }, 'job queue fault'));
-  await boss.start();
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
 
-  for (const { name, cron, run } of features.flatMap(({ jobs }) => jobs ?? [])) {
-    await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+  // Each queue is a table partition, and creating them concurrently can deadlock.
+  await runWithSchemaLock(settings.DATABASE_URL, async () => {
+    await boss.start();
+    for (const { name } of jobs) {
+      await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+    }
+  });
+
+  for (const { name, cron, run } of jobs) {
     await boss.schedule(name, cron);
     // The queue would store a thrown error's text, so a failure is logged and left to the next run.
     await boss.work(name, () =>

@@ -17,13 +17,23 @@ export async function connectOnce(connectionString: string): Promise<pg.Client> 
   return client;
 }
 
-export async function migrateDatabase(connectionString: string): Promise<void> {
+/** Serializes schema changes between instances that start concurrently. */
+export async function runWithSchemaLock(
+  connectionString: string,
+  callback: (client: pg.Client) => Promise<void>,
+): Promise<void> {
   const client = await connectOnce(connectionString);
   try {
-    // Instances that start together take turns. The lock ends with the connection.
+    // Closing the connection releases the lock.
     await client.query(`select pg_advisory_lock(hashtextextended('migrate', 0))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await callback(client);
   } finally {
     await client.end();
   }
+}
+
+export function migrateDatabase(connectionString: string): Promise<void> {
+  return runWithSchemaLock(connectionString, (client) =>
+    migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER }),
+  );
 }
