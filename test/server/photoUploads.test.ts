@@ -94,6 +94,19 @@ describe('POST /media', () => {
     expect(responses.find(({ status }) => status === 413).body.error.message).toMatch(/2 GB/);
   });
 
+  test('counts an undecodable upload toward the limit of 1,000 an hour', async () => {
+    await backend.sql(
+      `insert into allowance_uses (name, subject, expires_at)
+       select 'uploads', $1, now() + interval '1 hour' from generate_series(1, 999)`,
+      [member.id],
+    );
+    await member.post('/media', photoForm(await createTruncatedImage('jpeg')));
+
+    const response = await member.post('/media', photoForm(await createPaddedJpeg(5_000_000)));
+
+    expect(response.status).toBe(429);
+  });
+
   test('is idempotent for a repeated id', async () => {
     const id = randomUUID();
     await postPhoto(member, id, 'red');

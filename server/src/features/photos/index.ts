@@ -4,11 +4,20 @@ import { object } from 'yup';
 
 import { requirePhoto } from '../../access/photos';
 import { readId, readQuery } from '../../http/input';
+import { spendAllowance } from '../allowances/spend';
+import type { Allowance } from '../allowances/spend';
 import type { Feature } from '../feature';
 import { PHOTO_TYPE, photoPath } from './files';
 import { keepPhoto } from './keep';
 import { receivePhoto } from './receive';
 import { sweepPhotos } from './remove';
+
+const UPLOADS: Allowance = {
+  name: 'uploads',
+  most: 1_000,
+  hours: 1,
+  refusal: (wait) => `That is a lot of photos at once. Please try again in ${wait}.`,
+};
 
 const sizeSchema = object({ size: choice(PHOTO_SIZES).optional() });
 
@@ -22,8 +31,11 @@ const PHOTO_HEADERS = {
 export const photosFeature: Feature = {
   routes(app, parts) {
     app.post('/media', async (c) => {
+      const { id: memberId } = c.get('member');
+      // Spent before decoding, so that the limit also bounds the work on rejected uploads.
+      await parts.db.transaction((tx) => spendAllowance(tx, UPLOADS, memberId));
       const photo = await receivePhoto(c);
-      await keepPhoto(parts, c.get('member').id, photo);
+      await keepPhoto(parts, memberId, photo);
       return c.json({ key: photo.key }, 201);
     });
 

@@ -3,19 +3,11 @@ import { Refusal } from '@sunpatch/rules/refusals';
 import { and, eq, ne, sql, sum } from 'drizzle-orm';
 
 import type { Queries } from '../../db/connect';
+import { takeTurn } from '../../db/locks';
 import type { ServerParts } from '../../parts';
-import { spendAllowance } from '../allowances/spend';
-import type { Allowance } from '../allowances/spend';
 import { PHOTO_TYPE, photoPath } from './files';
 import type { ReceivedPhoto } from './receive';
 import { media } from './tables';
-
-const UPLOADS: Allowance = {
-  name: 'uploads',
-  most: 1_000,
-  hours: 1,
-  refusal: (wait) => `That is a lot of photos at once. Please try again in ${wait}.`,
-};
 
 const IN_AN_HOUR = sql`now() + interval '1 hour'`;
 const IN_A_WEEK = sql`now() + interval '7 days'`;
@@ -32,14 +24,15 @@ async function assertWithinQuota(tx: Queries, uploaderId: string): Promise<void>
   );
 }
 
-/** Makes the photo's row, or renews the one that an earlier try made. True if its files are still to write. */
-async function reserve(
+/** Inserts the photo's row, or renews an earlier attempt's. True if the files are not yet stored. */
+async function reservePhotoRow(
   tx: Queries,
   uploaderId: string,
   { key, files }: ReceivedPhoto,
 ): Promise<boolean> {
-  // This also makes one member's uploads take turns, which keeps the quota exact.
-  await spendAllowance(tx, UPLOADS, uploaderId);
+  // Serializes one member's uploads, which keeps the quota exact.
+  await takeTurn(tx, `photo-quota:${uploaderId}`);
+
   const bytes = files.full.length + files.thumb.length;
   const [row] = await tx
     .insert(media)
@@ -65,7 +58,7 @@ export async function keepPhoto(
   uploaderId: string,
   photo: ReceivedPhoto,
 ): Promise<void> {
-  if (!(await parts.db.transaction((tx) => reserve(tx, uploaderId, photo)))) return;
+  if (!(await parts.db.transaction((tx) => reservePhotoRow(tx, uploaderId, photo)))) return;
   await Promise.all(
     PHOTO_SIZES.map((size) =>
       parts.media.put(photoPath(photo.key, size), photo.files[size], { contentType: PHOTO_TYPE }),
