@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@sunpatch/rules/care/homeClock';
 import { sweepInvites } from '@sunpatch/server/features/circle/invites';
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../support/backend';
@@ -27,6 +28,25 @@ const expireInvite = ({ id }) =>
 
 const createInvites = (count) =>
   Promise.all(Array.from({ length: count }, () => createInvite(owner, pet)));
+
+describe('an invite with a client-generated id', () => {
+  test('is returned unchanged on a retry', async () => {
+    const path = `/pets/${pet.id}/invites`;
+    const id = randomUUID();
+    const firstResponse = await owner.post(path, { id });
+    expect((await owner.post(path, { id })).body).toEqual({ ...firstResponse.body, id });
+  });
+
+  test('is a conflict if another pet’s invite has that id', async () => {
+    const otherPet = await invitee.addPet();
+    const response = await invitee.post(`/pets/${otherPet.id}/invites`, { id: invite.id });
+    expect(response.status).toBe(409);
+  });
+});
+
+test('creating an invite needs no request body', async () => {
+  expect((await owner.post(`/pets/${pet.id}/invites`)).status).toBe(200);
+});
 
 describe('an invite code', () => {
   test('is three groups of four characters', () => {

@@ -34,6 +34,8 @@ export function groupCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
 
+export const newInviteSchema = object({ id: uuid().optional() });
+
 export const inviteAnswerSchema = object({
   code: tidied(string(), tidyCode)
     .required('Please enter the code that you were sent.')

@@ -26,15 +26,21 @@ export async function limitBody(c: Context, maxSize: number, message: string): P
   await bodyLimit({ maxSize, onError })(c, async () => {});
 }
 
+/** An empty body counts as `{}`. */
+async function readJson(c: Context): Promise<unknown> {
+  try {
+    return JSON.parse((await c.req.text()) || '{}');
+  } catch {
+    throw new Refusal('invalid_input', 'The request’s body is not valid JSON.');
+  }
+}
+
 export async function readBody<S extends AnyObjectSchema>(
   c: Context,
   schema: S,
 ): Promise<InferType<S>> {
   await limitBody(c, MOST_JSON_BYTES, JSON_TOO_LARGE);
-  const body: unknown = await c.req.json().catch(() => {
-    throw new Refusal('invalid_input', 'The request’s body is not valid JSON.');
-  });
-  return parseInput(schema, body);
+  return parseInput(schema, await readJson(c));
 }
 
 /** The fields of a web page's form, as typed. */

@@ -1,4 +1,8 @@
-import { handOverSchema, inviteAnswerSchema } from '@sunpatch/rules/circle/invites';
+import {
+  handOverSchema,
+  inviteAnswerSchema,
+  newInviteSchema,
+} from '@sunpatch/rules/circle/invites';
 
 import { requirePet } from '../../access/streams';
 import type { Routes } from '../../http/context';
@@ -14,9 +18,10 @@ import { cancelInvite, createInvite, listOpenInvites, sweepInvites } from './inv
 function inviteRoutes(app: Routes, parts: ServerParts): void {
   const { db } = parts;
 
-  app.post('/pets/:id/invites', async (c) =>
-    c.json(await createInvite(parts, c.get('member').id, readId(c))),
-  );
+  app.post('/pets/:id/invites', async (c) => {
+    const { id } = await readBody(c, newInviteSchema);
+    return c.json(await createInvite(parts, c.get('member').id, readId(c), id));
+  });
 
   app.get('/pets/:id/invites', async (c) => {
     await requirePet(db, c.get('member').id, readId(c), 'owner');

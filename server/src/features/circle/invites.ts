@@ -8,7 +8,7 @@ import {
 import type { NewInvite, OpenInvite } from '@sunpatch/rules/circle/invites';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import { requirePet } from '../../access/streams';
 import { NOW } from '../../db/columns';
@@ -33,36 +33,52 @@ export function listOpenInvites(db: Queries, petId: string): Promise<OpenInvite[
     .orderBy(invites.createdAt);
 }
 
-/** An open invitation holds a place, so that nobody is sent a code to a circle that is full. */
+/** Derived with `AUTH_SECRET`, so that a retry returns the same code although only its hash is stored. */
+function deriveInviteCode({ settings }: ServerParts, petId: string, inviteId: string): string {
+  const digest = createHmac('sha256', settings.AUTH_SECRET)
+    .update(`invite-code ${petId} ${inviteId}`)
+    .digest();
+  return [...digest.subarray(0, INVITE_LENGTH)]
+    .map((byte) => INVITE_ALPHABET[byte % INVITE_ALPHABET.length])
+    .join('');
+}
+
+/** Open invitations count toward `MOST_CARERS`, so that no code leads to a full circle. */
+async function assertBelowCarerLimit(tx: Queries, petId: string): Promise<void> {
+  const carerCount = await countCarers(tx, petId);
+  const openInvites = await listOpenInvites(tx, petId);
+  if (carerCount + openInvites.length < MOST_CARERS) return;
+  throw new Refusal(
+    'conflict',
+    `A circle has room for ${MOST_CARERS} carers. Please cancel a code or remove someone first.`,
+  );
+}
+
+/** Idempotent for a repeated `id`. */
 export function createInvite(
   parts: ServerParts,
   ownerId: string,
   petId: string,
+  id: string = randomUUID(),
 ): Promise<NewInvite> {
-  const code = Array.from(
-    { length: INVITE_LENGTH },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-  ).join('');
+  const code = deriveInviteCode(parts, petId, id);
+  const codeHash = hashInviteCode(parts, code);
 
   return parts.db.transaction(async (tx) => {
     await lockCircle(tx, petId);
     await requirePet(tx, ownerId, petId, 'owner');
-    const taken = (await countCarers(tx, petId)) + (await listOpenInvites(tx, petId)).length;
-    if (taken >= MOST_CARERS) {
-      throw new Refusal(
-        'conflict',
-        `A circle has room for ${MOST_CARERS} carers. Please cancel a code or remove someone first.`,
-      );
-    }
-    const [invite] = await tx
+    const [existing] = await tx.select(SHOWN).from(invites).where(eq(invites.codeHash, codeHash));
+    if (existing) return { ...existing, code: groupCode(code) };
+
+    await assertBelowCarerLimit(tx, petId);
+    const expiresAt = sql`now() + make_interval(hours => ${INVITE_DAYS * 24})`;
+    const [created] = await tx
       .insert(invites)
-      .values({
-        petId,
-        codeHash: hashInviteCode(parts, code),
-        expiresAt: sql`now() + make_interval(hours => ${INVITE_DAYS * 24})`,
-      })
+      .values({ id, petId, codeHash, expiresAt })
+      .onConflictDoNothing()
       .returning(SHOWN);
-    return { ...invite!, code: groupCode(code) };
+    if (!created) throw new Refusal('conflict', 'That id is already in use.');
+    return { ...created, code: groupCode(code) };
   });
 }
 
