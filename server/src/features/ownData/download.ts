@@ -12,7 +12,7 @@ import type { ServerParts } from '../../parts';
 import { photoPath } from '../photos/files';
 import { collectionsOf, pagesOf } from './collections';
 import type { Collection } from './collections';
-import { asCsv, asJson, READ_ME } from './formats';
+import { asJson, formatCsv, READ_ME } from './formats';
 import { photosIn } from './photos';
 import type { ListedPhoto } from './photos';
 import { streamZip } from './zip';
@@ -52,7 +52,7 @@ async function* textEntries(
     if (found.length === 0) continue;
     const pages = () => pagesOf(db, collection);
     yield { name: `json/${name}.json`, source: stream(asJson(pages())) };
-    yield { name: `csv/${name}.csv`, source: stream(asCsv(pages(), fields, petNames)) };
+    yield { name: `csv/${name}.csv`, source: stream(formatCsv(pages(), fields, petNames)) };
   }
 }
 

@@ -32,25 +32,27 @@ function toCell(value: unknown): unknown {
   return isPlainList ? value.join(', ') : value;
 }
 
-/** For people to read, so each score has a column and each pet is named. */
-export async function* asCsv(
+/** Formats rows for a spreadsheet: each score has its own column, and `pet` holds the pet's name. */
+export async function* formatCsv(
   pages: Pages,
   fields: string[],
   petNames: Map<unknown, string>,
 ): AsyncGenerator<string> {
-  const heads = [
+  const columns = [
     ...(fields.includes('petId') ? ['pet'] : []),
     ...fields.flatMap((field) => (field === 'scores' ? SCORE_ITEMS : field)),
   ];
-  const isId = (head: string): number => Number(/^id$|Id$/.test(head));
-  heads.sort((first, second) => isId(first) - isId(second));
+  const isId = (column: string): number => Number(/^id$|Id$/.test(column));
+  columns.sort((first, second) => isId(first) - isId(second));
 
-  yield toCsv([heads]);
+  function getValue(row: Fields, column: string): unknown {
+    if (column === 'pet') return petNames.get(row.petId);
+    return column in row ? row[column] : (row.scores as Fields)[column];
+  }
+
+  yield toCsv([columns]);
   for await (const page of pages) {
-    const rows = page.map((row) => {
-      const cells: Fields = { ...row, ...(row.scores as Fields), pet: petNames.get(row.petId) };
-      return heads.map((head) => toCell(cells[head]));
-    });
+    const rows = page.map((row) => columns.map((column) => toCell(getValue(row, column))));
     yield toCsv(rows).replace(/^\uFEFF/, '');
   }
 }
