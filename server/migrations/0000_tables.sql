@@ -54,6 +54,7 @@ CREATE TABLE "allowance_uses" (
 );
 --> statement-breakpoint
 CREATE TABLE "assessments" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"pet_id" uuid NOT NULL,
 	"day" date NOT NULL,
 	"scores" jsonb,

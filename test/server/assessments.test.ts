@@ -35,6 +35,13 @@ test('a day has one assessment, scored by the server, and the latest stamp wins'
   });
 });
 
+test('an assessment keeps its server-assigned id across edits', async () => {
+  const pet = await sam.addPet();
+  const created = await sam.logDay(pet, '2026-01-15', scoresOf(8));
+  const edited = await sam.logDay(pet, '2026-01-15', scoresOf(3));
+  expect([created.id, edited.id]).toEqual([expect.any(String), created.id]);
+});
+
 test('of many writes to one day at once, the latest stands', async () => {
   const pet = await sam.addPet();
   const writes = Array.from({ length: 11 }, (_, score) => ({

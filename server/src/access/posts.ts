@@ -41,7 +41,11 @@ export function assertMayPost(member: SessionMember, type: PostType): void {
 }
 
 /** Linking makes a pet's name and photo public, which is not for a carer to decide. */
-export async function assertMayLinkPet(db: Queries, member: SessionMember, petId: string): Promise<void> {
+export async function assertMayLinkPet(
+  db: Queries,
+  member: SessionMember,
+  petId: string,
+): Promise<void> {
   await requirePet(db, member.id, petId, 'owner');
 }
 

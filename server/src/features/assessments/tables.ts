@@ -9,6 +9,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 import { markColumns, streamColumn } from '../sync/columns';
@@ -18,6 +19,8 @@ export const dayStatusEnum = pgEnum('day_status', DAY_STATUSES);
 export const assessments = pgTable(
   'assessments',
   {
+    /** Assigned by the server and kept across edits. Sync identifies a row by pet and day. */
+    id: uuid().notNull().defaultRandom(),
     petId: streamColumn(),
     day: date().notNull(),
     scores: jsonb().$type<Scores>(),

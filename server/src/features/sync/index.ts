@@ -12,7 +12,11 @@ import { writeRecord } from './write';
 export const syncFeature: Feature = {
   routes(app, parts) {
     app.post('/sync', async (c) => {
-      const page = await pullPage(parts.db, c.get('member').id, await readBody(c, pullRequestSchema));
+      const page = await pullPage(
+        parts.db,
+        c.get('member').id,
+        await readBody(c, pullRequestSchema),
+      );
       // Every member has a stream, so none means that the account went during this request.
       if (!page) throw new Refusal('signed_out', 'Please sign in again.');
       return c.json<object>(page);

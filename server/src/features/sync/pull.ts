@@ -82,7 +82,9 @@ export async function pullPage(
     epoch,
     profile,
     streams: spans.map(({ id, rev }) => ({ id, rev })),
-    ended: memberStreams.filter(({ id, endedAt }) => endedAt && clientRevs.has(id)).map(({ id }) => id),
+    ended: memberStreams
+      .filter(({ id, endedAt }) => endedAt && clientRevs.has(id))
+      .map(({ id }) => id),
     changes: await readChanges(db, spans),
     more,
     serverTime: new Date().toISOString(),

@@ -4,6 +4,7 @@ import type { KindName } from '@sunpatch/rules/sync/kinds';
 import { MOST_STAMP_LEAD_MS } from '@sunpatch/rules/sync/records';
 import type { Fields, SyncedRecord, Write } from '@sunpatch/rules/sync/records';
 import { resolveWrite } from '@sunpatch/rules/sync/resolve';
+import { randomUUID } from 'node:crypto';
 
 import { assertRole, requirePet } from '../../access/streams';
 import type { Database } from '../../db/connect';
@@ -39,8 +40,12 @@ async function resolveAuthorId(
   return (await predatesRestore(db, write.updatedAt)) ? write.authorId : write.memberId;
 }
 
-/** The fields that a winning write leaves, once its kind has allowed it. */
-async function admit(db: Database, write: MemberWrite, standing: Standing): Promise<Fields> {
+/** Runs the kind's checks on a winning write, and returns the column values to store. */
+async function buildCheckedRow(
+  db: Database,
+  write: MemberWrite,
+  standing: Standing,
+): Promise<Fields> {
   const { kind, key, content, memberId, updatedAt, writerId } = write;
   const { role, passedOn, passingStamp, stored } = standing;
   const storage = storageOf(kind);
@@ -63,6 +68,8 @@ async function admit(db: Database, write: MemberWrite, standing: Standing): Prom
   } as WriteAttempt<KindName>);
 
   return {
+    // Used only by a kind that has an `id` column outside its key.
+    id: stored?.id ?? randomUUID(),
     createdAt: live?.createdAt ?? updatedAt,
     updatedAt,
     deletedAt: content ? null : updatedAt,
@@ -109,7 +116,7 @@ export async function writeRecord(
 
     const { winner, otherVersions, changes } = resolveWrite(stored, write, rules.keptText);
     if (stored && !changes) return stored;
-    const fields = winner === 'write' ? await admit(db, write, standing) : stored;
+    const fields = winner === 'write' ? await buildCheckedRow(db, write, standing) : stored;
     // In V8, an object literal that starts with a spread is several times slower to extend.
     const row = Object.assign({}, fields, rowKey, { otherVersions });
     const record = await swapRow(db, kind, row, stored?.rev ?? 0);
