@@ -101,6 +101,7 @@ export default defineConfig([
           name,
           message: BY_PATH,
         })),
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use `VirtualList`.' },
       ],
     },
   },

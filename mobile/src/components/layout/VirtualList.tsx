@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule requires.
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Waiting } from '@/components/common/Waiting';
-import { ListCell } from '@/components/layout/ListCell';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import type { HeldPet } from '@/features/pets';
 import { FirstSyncGate } from '@/features/syncStatus';
@@ -19,9 +18,6 @@ import { MemoryRow } from './MemoryRow';
 import { MemoryViewer } from './MemoryViewer';
 
 type Props = { pet: HeldPet; header: ReactElement };
-
-// FlashList anchors the scroll position by default, which would hide a row inserted at index 0.
-const SCROLL_ANCHORING = { disabled: true };
 
 // FlashList computes a layout for every item in `data`, so rows are passed to it a page at a time.
 const ROWS_PER_PAGE = 50;
@@ -51,17 +47,15 @@ export function MemoryTimeline({ pet, header }: Props): ReactNode {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={listedRows}
         onEndReached={() => setRowLimit(listedRows.length + ROWS_PER_PAGE)}
         onEndReachedThreshold={3}
-        CellRendererComponent={ListCell}
         keyExtractor={({ memories }) => memories[0].id}
         getItemType={({ memories }) => memories[0].kind}
         renderItem={({ item }) => (
           <MemoryRow row={item} onView={setViewedMemory} onEdit={openEditor} />
         )}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={ready ? emptyList : <Waiting />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation } from '@sunpatch/rules/messages/conversation';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -8,7 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { NativeScrollEvent } from 'react-native';
 
 import { GlyphButton } from '@/components/common/GlyphButton';
-import { ListCell } from '@/components/layout/ListCell';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 
@@ -51,19 +50,22 @@ export function ThreadList({ ref, lines, history, conversation, onChoose }: Prop
     else if (isScrollingUp) setIsScrolledBack(true);
   }
 
+  function revealLastLine(): void {
+    if (!isScrolledBack) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   // FlashList's autoscroll skips a change of `lines` that precedes the next scroll event, such as
   // a refusal right after a send.
-  const revealLastLine = useEffectEvent(() => {
-    if (!isScrolledBack) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  });
+  const handleLinesChange = useEffectEvent(revealLastLine);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => revealLastLine());
+    const frameId = requestAnimationFrame(() => handleLinesChange());
     return () => cancelAnimationFrame(frameId);
   }, [lines]);
 
   return (
-    <View style={styles.container}>
-      <FlashList
+    // The keyboard shrinks this view from the bottom without changing the scroll offset.
+    <View style={styles.container} onLayout={revealLastLine}>
+      <VirtualList
         ref={ref}
         tabIndex={0}
         role="log"
@@ -74,8 +76,6 @@ export function ThreadList({ ref, lines, history, conversation, onChoose }: Prop
         renderItem={({ item }) => (
           <ThreadLine line={item} conversation={conversation} onChoose={onChoose} />
         )}
-        CellRendererComponent={ListCell}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         onStartReachedThreshold={1}
         onStartReached={history.loadEarlier}
