@@ -9,10 +9,10 @@ import { palette } from '@/constants/palette';
 import { typeface } from '@/constants/typeScale';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { ToastContext } from '@/hooks/useToast';
-import type { ShowToast, ToastAction } from '@/hooks/useToast';
+import type { ShowToast, ToastAction, ToastPriority } from '@/hooks/useToast';
 import { refusalOf } from '@/utils/refusalOf';
 
-type Toast = { serial: number; message: string; action?: ToastAction };
+type Toast = { serial: number; message: string; action?: ToastAction; priority?: ToastPriority };
 
 const DURATION_MS = 7_000;
 
@@ -23,10 +23,13 @@ export function ToastProvider({
   const [toast, setToast] = useState<Toast | null>(first ? { serial: 0, message: first } : null);
   // The window is not resized for the keyboard, which would cover a toast at a fixed offset.
   const keyboardHeight = useKeyboardHeight();
-  const showToast = useCallback<ShowToast>((message, action) => {
+  const showToast = useCallback<ShowToast>((message, action, priority = 'normal') => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-    setToast((previous) => ({ serial: (previous?.serial ?? 0) + 1, message, action }));
+    setToast((previous) => {
+      if (priority === 'low' && previous?.priority === 'normal') return previous;
+      return { serial: (previous?.serial ?? 0) + 1, message, action, priority };
+    });
   }, []);
 
   async function runAction(action: ToastAction): Promise<void> {

@@ -30,19 +30,20 @@ export function useMessageNotices(): void {
       return route?.name === 'Messages' || shown?.conversationId === conversationId;
     }
 
-    async function notify({ conversationId, senderId }: Message): Promise<void> {
+    async function showNotice({ conversationId, senderId }: Message): Promise<void> {
       if (senderId === memberId || isInView(conversationId)) return;
       const { data } = await dispatch(
         messagesApi.endpoints.conversation.initiate(conversationId, { subscribe: false }),
       );
       if (!data || isInView(conversationId)) return;
-      toast(t('messages.notice', { name: data.member.displayName }), {
+      const openAction = {
         label: t('messages.open'),
         onPress: () => navigation?.navigate('Conversation', { conversationId }),
-      });
+      };
+      toast(t('messages.notice', { name: data.member.displayName }), openAction, 'low');
     }
 
-    socket.on('message:new', notify);
-    return () => void socket.off('message:new', notify);
+    socket.on('message:new', showNotice);
+    return () => void socket.off('message:new', showNotice);
   }, [enabled, socket, dispatch, navigation, memberId, toast, t]);
 }
