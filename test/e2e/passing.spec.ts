@@ -142,6 +142,14 @@ test.describe('adding a remembered pet from the empty Today screen', () => {
     await expect(shown(page, 'Care history')).toHaveCount(0);
   });
 
+  test('links to the care circle from the memory timeline', async () => {
+    await pickMoment(page, DATE_LABEL, daysAgo(5));
+    await press(page, 'Save');
+    await openPet(page, 'Juniper');
+    await press(page, /^Care circle/);
+    await expect(heading(page, 'Remember Juniper together')).toBeVisible();
+  });
+
   test('creates the pet with status "remembered"', async () => {
     await pickMoment(page, DATE_LABEL, daysAgo(5));
     await press(page, 'Save');

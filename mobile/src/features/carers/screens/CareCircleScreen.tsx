@@ -24,6 +24,7 @@ function CirclePage({ pet }: { pet: HeldPet }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: petId, name, isOwn } = pet;
+  const isLiving = pet.status === 'living';
   const others = useOthersInCircle(petId);
   const { leave } = useCircleChanges(pet);
   const { data, error, refetch } = invitesApi.useOpenInvitesQuery(
@@ -46,8 +47,8 @@ function CirclePage({ pet }: { pet: HeldPet }): ReactNode {
       ) : (
         <BlankSlate
           glyph="people-outline"
-          title={t('circle.aloneTitle', { name })}
-          body={t('circle.aloneBody', { name })}
+          title={t(isLiving ? 'circle.aloneTitle' : 'remembered.circleTitle', { name })}
+          body={t(isLiving ? 'circle.aloneBody' : 'remembered.circleBody', { name })}
         />
       )}
       {invites.length > 0 && <OpenCodes petId={petId} invites={invites} />}

@@ -31,7 +31,10 @@ export const remembered = {
   supportLinesDetail: 'Pet loss support lines',
   history: 'Care history',
   historyDetail: 'Calendar, trends and reports',
-  circleDetail: 'Family and friends can add memories too',
+  circleDetail: 'Let others add their memories',
+  circleTitle: 'Remember {{name}} together',
+  circleBody:
+    'Invite up to five people. They see {{name}}’s records, and can add their own photos and memories.',
   historyBody:
     'This is the record of how you looked after {{name}}. There’s no need to look now. It will stay as it is.',
 };
