@@ -24,6 +24,17 @@ test('the zip includes a record that was saved offline', async ({ backend, openA
   expect(Buffer.from(zip['csv/pets.csv']).toString()).toContain('Zoë');
 });
 
+test('the screen warns that a draft is not in the zip', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.member());
+  await press(page, 'Add your first pet');
+  await field(page, 'Name').fill('Zoë');
+  await press(page, 'Back');
+
+  await openDownloadScreen(page);
+
+  await expect(shown(page, 'isn’t saved or sent yet')).toBeVisible();
+});
+
 test('a rate-limited download shows the server’s message', async ({ backend, openApp }) => {
   const member = await backend.member();
   for (let count = 0; count < 20; count++) await requireSuccess(member.get('/me/export'));

@@ -46,6 +46,15 @@ test.describe('memories', () => {
     await openPet(page, 'Biscuit');
   });
 
+  test('the timeline links to the draft of an unsaved memory', async () => {
+    await press(page, 'Add a memory');
+    await field(page, 'Words').fill('His blanket');
+
+    await press(page, 'Back', 'Finish it');
+
+    await expect(field(page, 'Words')).toHaveValue('His blanket');
+  });
+
   test('a text memory saved offline syncs after a restart', async () => {
     await goOffline(page);
     await press(page, 'Add a memory');

@@ -73,6 +73,17 @@ test('Dismiss removes the report from the queue', async ({ openApp }) => {
   await expect(heading(page, 'Nothing is waiting')).toBeVisible();
 });
 
+test('a suspension shows on the subject’s other report cards', async ({ openApp }) => {
+  await createReport(reporter, 'post', post);
+  await createReport(reporter, 'profile', author);
+  const page = await openQueue(await openApp(moderator));
+
+  await press(reported(page, 'Post by Jo'), 'Suspend user');
+  await press(page.getByRole('alertdialog'), 'Suspend user');
+
+  await expect(reported(page, 'Profile of Jo')).toContainText('Suspended');
+});
+
 test('Undo in History lifts a suspension', async ({ openApp }) => {
   await reportAndDecide('post', post, 'suspend');
   const page = await openQueue(await openApp(moderator));

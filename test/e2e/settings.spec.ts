@@ -118,7 +118,9 @@ test('a device that is signed out remotely keeps its records', async ({ backend,
 });
 
 test('the profile card of a hidden member has the hidden label', async ({ backend, openApp }) => {
-  const page = await openApp(await backend.member({ hidden: true }));
+  const member = await backend.member();
+  await backend.sql('update profiles set hidden = true where id = $1', [member.id]);
+  const page = await openApp(member);
   await press(page, 'Settings');
   await expect(button(page, /^Edit your profile/)).toContainText('hidden by moderators');
 });
