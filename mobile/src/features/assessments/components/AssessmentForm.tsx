@@ -18,7 +18,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Page } from '@/components/layout/Page';
 import { Inline, Stack } from '@/components/layout/Stack';
-import { useConfirm } from '@/components/modal/Confirm';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import type { HeldPet } from '@/features/pets';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useFormats } from '@/hooks/useFormats';
@@ -50,7 +50,7 @@ function ScoredCount({ control }: { control: Control<Answers> }): ReactNode {
 export function AssessmentForm({ pet, day, entry }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const sync = useSync();
   const named = useFormats().day(day, 'weekdayAndDay');
   const last = useLastEntry(pet.id, day);
@@ -69,13 +69,12 @@ export function AssessmentForm({ pet, day, entry }: Props): ReactNode {
     setSaved(true);
   }
 
-  async function remove(): Promise<void> {
-    const question = {
+  async function deleteAssessment(): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('assessment.deleteTitle'),
       body: t('assessment.deleteBody', { day: named }),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })))
-      return;
+    });
+    if (!isConfirmed) return;
     await sync.remove('assessment', key);
     draft.forget();
     navigation.goBack();
@@ -125,7 +124,11 @@ export function AssessmentForm({ pet, day, entry }: Props): ReactNode {
       />
       <Copy variant="small">{t('assessment.credit')}</Copy>
       {entry && !saved && (
-        <ActionButton variant="dangerLink" label={t('assessment.delete')} onPress={remove} />
+        <ActionButton
+          variant="dangerLink"
+          label={t('assessment.delete')}
+          onPress={deleteAssessment}
+        />
       )}
       {entry && saved && <ResultSheet entry={entry} onDone={() => navigation.goBack()} />}
     </Page>

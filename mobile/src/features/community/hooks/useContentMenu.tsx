@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import type { SheetChoice } from '@/components/modal/ChoiceSheet';
-import { useConfirm } from '@/components/modal/Confirm';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import { useSafetyChoices } from '@/features/safety';
 import { useToast } from '@/hooks/useToast';
 import { useProfile } from '@/services/session/hooks';
@@ -23,7 +23,7 @@ export function useContentMenu(
 ): ContentMenu {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const toast = useToast();
   const ownId = useProfile().id;
   const { choicesFor, reportSheet } = useSafetyChoices();
@@ -43,11 +43,9 @@ export function useContentMenu(
       glyph: 'trash-outline',
       destructive: true,
       async onPress() {
-        const isConfirmed = await confirm({
+        const isConfirmed = await confirmDelete({
           title: t(`community.${kind}.deleteTitle`),
           body: t(`community.${kind}.deleteBody`),
-          confirmLabel: t('common.delete'),
-          destructive: true,
         });
         if (isConfirmed) await onConfirmed();
       },

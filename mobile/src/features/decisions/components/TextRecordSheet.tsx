@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { useConfirm } from '@/components/modal/Confirm';
 import { Sheet } from '@/components/modal/Sheet';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useDevice } from '@/services/device/DeviceServices';
 import { useDraft } from '@/services/storage/useDraft';
@@ -30,7 +30,7 @@ type Props = {
 function TextRecordForm({ kind, petId, record, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId } = useDevice();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const sync = useSync();
   const form = useCheckedForm(SCHEMAS[kind], { text: record?.text ?? '' });
   const draft = useDraft(form, `${kind}/${record?.id ?? petId}`, record?.rev);
@@ -44,11 +44,9 @@ function TextRecordForm({ kind, petId, record, onClose }: Props): ReactNode {
 
   async function deleteRecord(id: string): Promise<void> {
     onClose();
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t(`jotting.${kind}.deleteTitle`),
       body: t(`jotting.${kind}.deleteBody`),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     const marks = kind === 'favourite' ? await sync.read('favouriteMark', { petId }) : [];

@@ -9,7 +9,7 @@ import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Page } from '@/components/layout/Page';
-import { useConfirm } from '@/components/modal/Confirm';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import { PetGone, usePet } from '@/features/pets';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useDevice } from '@/services/device/DeviceServices';
@@ -24,7 +24,7 @@ export function SignEditorScreen({ route, navigation }: StackProps<'SignEditor'>
   const { t } = useTranslation();
   const { petId, signId } = route.params;
   const { newId } = useDevice();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const sync = useSync();
   const sign = useJottings('sign', petId).find(({ id }) => id === signId);
   const form = useCheckedForm(decisionKinds.sign.content, {
@@ -47,9 +47,12 @@ export function SignEditorScreen({ route, navigation }: StackProps<'SignEditor'>
     leave();
   }
 
-  async function remove(id: string): Promise<void> {
-    const words = { title: t('signs.deleteTitle'), body: t('signs.deleteBody') };
-    if (!(await confirm({ ...words, confirmLabel: t('common.delete'), destructive: true }))) return;
+  async function deleteSign(id: string): Promise<void> {
+    const isConfirmed = await confirmDelete({
+      title: t('signs.deleteTitle'),
+      body: t('signs.deleteBody'),
+    });
+    if (!isConfirmed) return;
     await sync.remove('sign', { petId, id });
     await sync.remove('signNotice', { petId, signId: id });
     leave();
@@ -71,7 +74,7 @@ export function SignEditorScreen({ route, navigation }: StackProps<'SignEditor'>
         <ActionButton
           variant="dangerLink"
           label={t('signs.delete')}
-          onPress={() => remove(sign.id)}
+          onPress={() => deleteSign(sign.id)}
         />
       )}
     </Page>

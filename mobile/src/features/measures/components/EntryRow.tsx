@@ -11,7 +11,7 @@ import { PendingTag } from '@/components/common/PendingTag';
 import { Inline, Stack } from '@/components/layout/Stack';
 import { ChoiceSheet } from '@/components/modal/ChoiceSheet';
 import type { SheetChoice } from '@/components/modal/ChoiceSheet';
-import { useConfirm } from '@/components/modal/Confirm';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import { glyphSize, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { useAuthorName } from '@/features/circle';
@@ -31,7 +31,7 @@ type Props = EntryWords & { pet: HeldPet; kind: MeasureKind; entry: MeasureEntry
 export function EntryRow({ pet, kind, entry, title, note, tag }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const sync = useSync();
   const when = useHomeClock(pet.timeZone).when(entry.at);
   const author = useAuthorName(pet.id)(entry.authorId);
@@ -52,13 +52,11 @@ export function EntryRow({ pet, kind, entry, title, note, tag }: Props): ReactNo
     title: t('common.delete'),
     destructive: true,
     async onPress() {
-      const isSure = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('measures.deleteTitle'),
         body: t('measures.deleteBody', { name: pet.name }),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
-      if (isSure) await sync.remove(kind, entry);
+      if (isConfirmed) await sync.remove(kind, entry);
     },
   };
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { useConfirm } from '@/components/modal/Confirm';
+import { useConfirmDelete } from '@/components/modal/useConfirmDelete';
 import { useToast } from '@/hooks/useToast';
 import { useSync } from '@/sync';
 
@@ -16,7 +16,7 @@ type Props = { medicine: Medicine; today: Day; onEnded: () => void };
 export function EndMedicine({ medicine, today, onEnded }: Props): ReactNode {
   const { t } = useTranslation();
   const sync = useSync();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const toast = useToast();
   const words = { medicine: medicine.name };
 
@@ -30,14 +30,12 @@ export function EndMedicine({ medicine, today, onEnded }: Props): ReactNode {
     onEnded();
   }
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
+  async function deleteMedicine(): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('medicines.deleteTitle', words),
       body: t('medicines.deleteBody'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (!isSure) return;
+    if (!isConfirmed) return;
     await sync.remove('medicine', medicine);
     onEnded();
   }
@@ -47,7 +45,7 @@ export function EndMedicine({ medicine, today, onEnded }: Props): ReactNode {
       {isRunning(medicine.schedule, today) && (
         <ActionButton variant="outline" label={t('medicines.stop')} onPress={stop} />
       )}
-      <ActionButton variant="dangerLink" label={t('medicines.delete')} onPress={remove} />
+      <ActionButton variant="dangerLink" label={t('medicines.delete')} onPress={deleteMedicine} />
     </>
   );
 }
