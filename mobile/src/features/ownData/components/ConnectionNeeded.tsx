@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/common/Callout';
+import { OfflineCallout } from '@/components/common/OfflineCallout';
 import { SignInAgainCallout } from '@/features/syncStatus';
 import { useIsOnline } from '@/services/session/hooks';
 
@@ -9,7 +9,5 @@ import { useIsOnline } from '@/services/session/hooks';
 export function ConnectionNeeded(): ReactNode {
   const { t } = useTranslation();
   if (useIsOnline()) return <SignInAgainCallout />;
-  return (
-    <Callout tone="plain" glyph="cloud-offline-outline" message={t('ownData.needsConnection')} />
-  );
+  return <OfflineCallout message={t('ownData.needsConnection')} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/common/Callout';
+import { OfflineCallout } from '@/components/common/OfflineCallout';
 import { SignInAgainCallout } from '@/features/syncStatus';
 import { useMemberSelector } from '@/services/store';
 import { refusalOf } from '@/utils/refusalOf';
@@ -16,9 +16,7 @@ export function ConnectionCallout({ error, onRetry, offlineMessage }: Props): Re
   if (expired) return <SignInAgainCallout />;
   if (online && !error) return null;
   return (
-    <Callout
-      tone="plain"
-      glyph="cloud-offline-outline"
+    <OfflineCallout
       message={online ? refusalOf(error).message : (offlineMessage ?? t('remote.offline'))}
       action={online && onRetry ? { label: t('common.tryAgain'), onPress: onRetry } : undefined}
     />

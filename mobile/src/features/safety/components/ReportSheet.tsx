@@ -11,6 +11,7 @@ import type { InferType } from 'yup';
 
 import { Callout } from '@/components/common/Callout';
 import { Copy } from '@/components/common/Copy';
+import { OfflineCallout } from '@/components/common/OfflineCallout';
 import { ChipField } from '@/components/form/ChipField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -76,9 +77,7 @@ function ReportForm({ onClose, onHelp, ...target }: Props & { onHelp: () => void
         most={MOST_CHARACTERS.reportReason}
         lines={2}
       />
-      {!online && (
-        <Callout tone="plain" glyph="cloud-offline-outline" message={t('safety.report.offline')} />
-      )}
+      {!online && <OfflineCallout message={t('safety.report.offline')} />}
       <SubmitButton form={form} label={t('safety.report.send')} disabled={!online} onSave={send} />
     </>
   );

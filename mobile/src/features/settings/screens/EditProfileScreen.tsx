@@ -2,7 +2,7 @@ import type { ProfileChange } from '@sunpatch/rules/accounts/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/common/Callout';
+import { OfflineCallout } from '@/components/common/OfflineCallout';
 import { DraftCallout } from '@/components/form/DraftCallout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Page } from '@/components/layout/Page';
@@ -32,13 +32,7 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>): Re
 
   return (
     <Page title={t('settings.profile')} footer={<SubmitButton form={form} onSave={saveProfile} />}>
-      {!isOnline && (
-        <Callout
-          tone="plain"
-          glyph="cloud-offline-outline"
-          message={t('settings.profileOffline')}
-        />
-      )}
+      {!isOnline && <OfflineCallout message={t('settings.profileOffline')} />}
       <DraftCallout draft={draft} />
       <IntroductionFields form={form} />
       <SituationFields

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/common/Callout';
+import { OfflineCallout } from '@/components/common/OfflineCallout';
 import { useMemberSelector } from '@/services/store';
 import { selectOutbox, selectSync } from '@/sync';
 
@@ -40,9 +41,6 @@ export function SyncCallout(): ReactNode {
       />
     );
   }
-  if (!online)
-    return <Callout tone="plain" glyph="cloud-offline-outline" message={t('sync.offline')} />;
-  return (
-    trouble && <Callout tone="plain" glyph="cloud-offline-outline" message={trouble.message} />
-  );
+  if (!online) return <OfflineCallout message={t('sync.offline')} />;
+  return trouble && <OfflineCallout message={trouble.message} />;
 }
