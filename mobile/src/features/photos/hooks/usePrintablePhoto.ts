@@ -1,3 +1,4 @@
+import type { EmbeddedPhoto } from '@sunpatch/rules/keepsakes/photoBudget';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { SaveFormat } from 'expo-image-manipulator';
 import { useRef } from 'react';
@@ -12,12 +13,10 @@ import { cacheKeyOf, photoUrl } from '../services/addresses';
 import { formatFor, redraw } from '../services/redraw';
 import { selectPhotos } from '../slice';
 
-export type PrintablePhoto = { uri: string; width: number; height: number };
-
 const FOR_PRINT = { format: SaveFormat.JPEG, compress: 0.7, base64: true };
 
 /** Reads a photo as a JPEG data URI. Refuses if it isn't on the device and can't be fetched. */
-export function usePrintablePhoto(): (key: string, longestSide: number) => Promise<PrintablePhoto> {
+export function usePrintablePhoto(): (key: string, longestSide: number) => Promise<EmbeddedPhoto> {
   const { t } = useTranslation();
   const { apiUrl, photoShelf } = useDevice();
   const { token } = useMemberTools();
