@@ -6,13 +6,10 @@ import { hasBlocked } from '../../access/blocks';
 import type { MemberRef } from '../../access/blocks';
 import { PET_IS_LINKED } from '../../access/posts';
 import { byline } from '../../access/publicProfiles';
+import { formatInstant } from '../../db/columns';
 import { blocks } from '../moderation/tables';
 import { pets } from '../pets/tables';
 import { comments, posts, reactions } from './tables';
-
-function isoText(instant: SQLWrapper): SQL {
-  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 function ofLinkedPet(value: SQLWrapper): SQL {
   return sql`case when ${posts.petId} is not null then (select ${value} from ${pets} where ${PET_IS_LINKED}) end`;
@@ -49,9 +46,9 @@ export function postJson(viewer: MemberRef): SQL<string> {
     commentCount: sql`${posts.commentCount} - ${countBlockedComments(viewer)}`,
     myReactions: sql`array(select ${reactions.kind} from ${reactions}
       where ${reactions.postId} = ${posts.id} and ${reactions.userId} = ${viewer})`,
-    createdAt: isoText(posts.createdAt),
-    editedAt: isoText(posts.editedAt),
-    asOf: sql`(select ${isoText(sql`statement_timestamp()`)})`,
+    createdAt: formatInstant(posts.createdAt),
+    editedAt: formatInstant(posts.editedAt),
+    asOf: sql`(select ${formatInstant(sql`statement_timestamp()`)})`,
   };
   const named = Object.entries(fields).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,

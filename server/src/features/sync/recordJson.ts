@@ -3,9 +3,10 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-function wireValue(column: PgColumn): SQL | PgColumn {
-  if (!column.getSQLType().startsWith('timestamp')) return column;
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+import { formatInstant } from '../../db/columns';
+
+function serializeColumn(column: PgColumn): SQL | PgColumn {
+  return column.getSQLType().startsWith('timestamp') ? formatInstant(column) : column;
 }
 
 /**
@@ -15,7 +16,7 @@ function wireValue(column: PgColumn): SQL | PgColumn {
 export function recordJson<Shape = SyncedRecord>(table: PgTable): SQL<Shape> {
   const columns = getTableColumns(table);
   const pairs = Object.entries(columns).map(
-    ([name, column]) => sql`${sql.raw(`'${name}'`)}, ${wireValue(column)}`,
+    ([name, column]) => sql`${sql.raw(`'${name}'`)}, ${serializeColumn(column)}`,
   );
   return sql<Shape>`case when ${columns.rev} is not null then json_build_object(${sql.join(pairs, sql`, `)}) end`;
 }
