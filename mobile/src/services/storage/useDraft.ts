@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { CheckedForm } from '@/hooks/useCheckedForm';
-import { useMemberDispatch, useMemberStore } from '@/services/store';
+import { useMemberDispatch, useMemberSelector, useMemberStore } from '@/services/store';
 import type { MemberState } from '@/services/store';
 
 import { KEPT_PREFIX } from './keptSlice';
@@ -27,6 +27,10 @@ export function selectHasDrafts({ kept }: MemberState): boolean {
   return Object.entries(kept.values).some(
     ([name, value]) => name.startsWith(KEPT_PREFIX + DRAFT_PREFIX) && value,
   );
+}
+
+export function useHasDraft(name: string): boolean {
+  return useMemberSelector((state) => selectKept(state, DRAFT_PREFIX + name) !== undefined);
 }
 
 /** Keeps what is typed into a form through going back, or a restart. */

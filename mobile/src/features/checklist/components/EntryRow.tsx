@@ -12,7 +12,9 @@ import { corner, space } from '@/constants/measures';
 import { palette } from '@/constants/palette';
 import { PinButton } from '@/features/pins';
 import { OtherVersions } from '@/features/syncStatus';
+import { useHasDraft } from '@/services/storage/useDraft';
 
+import { getNoteDraftName } from '../draftName';
 import type { ChecklistEntry } from '../hooks/useChecklist';
 import { EntryTick } from './EntryTick';
 
@@ -20,13 +22,18 @@ export function EntryRow({ entry }: { entry: ChecklistEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { text, why, progress } = entry;
-  const place = { petId: entry.petId, itemId: entry.id };
+  const progressKey = { petId: entry.petId, itemId: entry.id };
+  const hasDraft = useHasDraft(getNoteDraftName(progressKey));
+  const noteLabel = t(progress?.note ? 'checklist.editNote' : 'checklist.addNote');
 
   return (
     <>
       <Inline gap="hair" style={styles.row}>
         <EntryTick entry={entry} label={text} />
-        <Touch onPress={() => navigation.navigate('ChecklistItem', place)} style={styles.words}>
+        <Touch
+          onPress={() => navigation.navigate('ChecklistItem', progressKey)}
+          style={styles.words}
+        >
           <Copy>{text}</Copy>
           <Copy variant="small">{why}</Copy>
           {progress?.note ? (
@@ -38,12 +45,12 @@ export function EntryRow({ entry }: { entry: ChecklistEntry }): ReactNode {
           ) : null}
           <Inline wrap style={styles.foot}>
             <Copy variant="label" color={palette.link}>
-              {t(progress?.note ? 'checklist.editNote' : 'checklist.addNote')}
+              {hasDraft ? t('checklist.unsavedNote') : noteLabel}
             </Copy>
             <PendingTag of={progress} />
           </Inline>
         </Touch>
-        <PinButton targetType="checklist_item" targetId={checklistPinId(place)} name={text} />
+        <PinButton targetType="checklist_item" targetId={checklistPinId(progressKey)} name={text} />
       </Inline>
       {progress && <OtherVersions kind="checklistProgress" record={progress} />}
     </>

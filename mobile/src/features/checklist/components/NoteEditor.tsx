@@ -18,6 +18,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useDraft } from '@/services/storage/useDraft';
 import { useSync } from '@/sync';
 
+import { getNoteDraftName } from '../draftName';
 import type { ChecklistEntry } from '../hooks/useChecklist';
 import { EntryTick } from './EntryTick';
 import { RelatedLinks } from './RelatedLinks';
@@ -34,7 +35,7 @@ export function NoteEditor({ entry, title }: Props): ReactNode {
   const progressKey = { petId: entry.petId, itemId: entry.id };
   const pinAction = usePinAction('checklist_item', checklistPinId(progressKey));
   const form = useCheckedForm(noteSchema, { note: progress?.note ?? '' });
-  const draft = useDraft(form, `checklist/${checklistPinId(progressKey)}`, progress?.rev);
+  const draft = useDraft(form, getNoteDraftName(progressKey), progress?.rev);
 
   async function saveNote({ note }: { note?: string | null }): Promise<void> {
     await sync.save(
