@@ -1,3 +1,4 @@
+import { addMedicine } from '../support/care';
 import { capture, test } from '../support/gallery';
 import {
   button,
@@ -76,4 +77,21 @@ test('a pet with nothing recorded', async ({ openApp, samples }) => {
   await page.getByRole('button', { name: /^The limit your vet gave/ }).click();
   await button(dialog(page), 'Save').waitFor();
   await capture(page, 'care-breathing-limit');
+});
+
+test('a lapsed dose', async ({ backend, openApp }) => {
+  const owner = await backend.member();
+  await addMedicine(owner, await owner.addPet({ timeZone: 'UTC' }));
+  const page = await openApp(owner, { timezoneId: 'UTC', now: '2026-03-06T20:05:00Z' });
+  await button(page, 'Mark given: Tablet, 8:00 PM').scrollIntoViewIfNeeded();
+  await capture(page, 'doses-lapsed');
+});
+
+test('an ambiguous weight', async ({ backend, openApp }) => {
+  const owner = await backend.member();
+  await owner.addPet();
+  const page = await openApp(owner);
+  await press(page, 'Measures', 'Add a weight');
+  await field(page, 'Weight').fill('1,200');
+  await capture(page, 'weight-ambiguous');
 });
