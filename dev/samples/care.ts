@@ -1,9 +1,10 @@
-import { homeMoment, instantAtHome, MINUTE_MS } from '@sunpatch/rules/care/homeClock';
+import { homeMoment, instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { timesOn } from '@sunpatch/rules/care/schedule';
 import type { Schedule } from '@sunpatch/rules/care/schedule';
 import type { NewInvite } from '@sunpatch/rules/circle/invites';
 import { daysBetween, eachDay, lastDays, shiftDay } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
+import { MINUTE_MS } from '@sunpatch/rules/durations';
 import type { Paged } from '@sunpatch/rules/paging';
 import type { Pet } from '@sunpatch/rules/pets/pet';
 import { findPlace } from '@sunpatch/server/access/circles';

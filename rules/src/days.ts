@@ -1,14 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { DAY_MS, HOUR_MS } from './durations';
+
 /** A calendar day as `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
 export type Day = string;
 
 /** Both ends are included. */
 export type DayRange = { from: Day; to: Day };
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 // Days are counted in UTC, where every one exists and is the same length.
 function utcDay(time: number): Day {

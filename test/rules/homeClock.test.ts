@@ -1,13 +1,9 @@
 import { comingDoseReminders } from '@sunpatch/rules/care/doseReminders';
 import { doseSlots } from '@sunpatch/rules/care/doses';
-import {
-  homeMoment,
-  HOUR_MS,
-  instantAtHome,
-  isSupportedTimeZone,
-} from '@sunpatch/rules/care/homeClock';
+import { homeMoment, instantAtHome, isSupportedTimeZone } from '@sunpatch/rules/care/homeClock';
 import { LISTED_ZONES, zoneMatches } from '@sunpatch/rules/care/zones';
 import { eachDay, shiftDay } from '@sunpatch/rules/days';
+import { HOUR_MS } from '@sunpatch/rules/durations';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 

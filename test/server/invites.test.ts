@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@sunpatch/rules/care/homeClock';
+import { HOUR_MS } from '@sunpatch/rules/durations';
 import { sweepInvites } from '@sunpatch/server/features/circle/invites';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';

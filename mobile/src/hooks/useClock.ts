@@ -1,10 +1,10 @@
 import { localDay } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
+import { MINUTE_MS } from '@sunpatch/rules/durations';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 const TICK_MS = 15_000;
-const MINUTE_MS = 60_000;
 
 function watchClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, TICK_MS);

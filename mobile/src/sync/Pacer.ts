@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@sunpatch/rules/durations';
 import type { Refusal } from '@sunpatch/rules/refusals';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
-const IDLE_MS = 5 * 60_000;
+const IDLE_MS = 5 * MINUTE_MS;
 
 // Long enough for the screen to draw a save before the exchange begins.
 const SETTLE_MS = 50;

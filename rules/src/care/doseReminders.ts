@@ -1,8 +1,9 @@
 import { compareText, shiftDay } from '../days';
+import { HOUR_MS } from '../durations';
 import type { Reminder } from '../plan/reminder';
 import { doseSlots } from './doses';
 import type { CareLog } from './doses';
-import { homeMoment, HOUR_MS, instantAtHome } from './homeClock';
+import { homeMoment, instantAtHome } from './homeClock';
 import type { PetAtHome } from './homeClock';
 import { MOST_DAYS_APART } from './schedule';
 

@@ -1,7 +1,8 @@
 import { compareText, eachDay, shiftDay } from '../days';
 import type { Day, DayRange } from '../days';
+import { HOUR_MS } from '../durations';
 import type { RecordOf } from '../sync/kinds';
-import { homeMoment, HOUR_MS, instantAtHome } from './homeClock';
+import { homeMoment, instantAtHome } from './homeClock';
 import type { PetAtHome } from './homeClock';
 import type { DoseOutcome } from './kinds';
 import { compareNames, scheduleOn } from './medicines';

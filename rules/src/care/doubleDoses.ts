@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../durations';
 import { compareEntries } from './doses';
 import type { Dose } from './doses';
-import { HOUR_MS } from './homeClock';
 import { scheduleOn } from './medicines';
 import type { Medicine } from './medicines';
 import { timesOn } from './schedule';

@@ -1,4 +1,5 @@
 import type { Day } from '../days';
+import { HOUR_MS, MINUTE_MS } from '../durations';
 import { isTimeZone } from '../pets/timeZone';
 
 /** What schedules need to know of a pet. One without a time zone keeps this device's. */
@@ -8,9 +9,6 @@ export type PetAtHome = { timeZone?: string | null; passedOn: Day | null };
 export type HomeMoment = { day: Day; time: string };
 
 type Zone = PetAtHome['timeZone'];
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 // Numeric fields only: on Hermes, `timeZoneName: 'longOffset'` is unreliable without a polyfill.
 const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {

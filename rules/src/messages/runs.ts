@@ -1,5 +1,6 @@
 import { localDay } from '../days';
 import type { Day } from '../days';
+import { MINUTE_MS } from '../durations';
 
 export type Delivery = 'received' | 'sending' | 'failed' | 'sent' | 'read';
 
@@ -12,7 +13,7 @@ export type Placed<Item> = Item & {
   endsRun: boolean;
 };
 
-const LONGEST_PAUSE_MS = 5 * 60_000;
+const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 
 /** Groups messages, oldest first, into days and into runs that were written together. */
 export function placeInRuns<Item extends Placeable>(items: readonly Item[]): Placed<Item>[] {

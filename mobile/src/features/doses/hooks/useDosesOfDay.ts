@@ -1,9 +1,10 @@
 import { compareEntries, doseSlots } from '@sunpatch/rules/care/doses';
 import type { DoseSlot } from '@sunpatch/rules/care/doses';
-import { HOUR_MS, instantAtHome } from '@sunpatch/rules/care/homeClock';
+import { instantAtHome } from '@sunpatch/rules/care/homeClock';
 import { compareNames, currentMedicines, scheduleOn } from '@sunpatch/rules/care/medicines';
 import { lastDays, shiftDay } from '@sunpatch/rules/days';
 import type { Day } from '@sunpatch/rules/days';
+import { HOUR_MS } from '@sunpatch/rules/durations';
 
 import type { HeldPet } from '@/features/pets';
 import { useMinute } from '@/hooks/useClock';

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sunpatch/rules/durations';
 import { getRandomValues } from 'expo-crypto';
 import { createEvent } from 'ics';
 
@@ -6,7 +7,6 @@ import { safeFileName } from '@/utils/fileName';
 type DatedTask = { id: string; title: string; dueAt: string };
 
 const EVENT_MINUTES = 15;
-const MINUTE_MS = 60_000;
 
 /** One event with an alarm, which the phone's own calendar can sound. */
 export function calendarFileOf(
