@@ -53,6 +53,10 @@ export class Refusal extends Error {
     return new Refusal('not_found', `We couldn’t find ${thing}. It may have been removed.`);
   }
 
+  static signedOut(): Refusal {
+    return new Refusal('signed_out', 'Please sign in again.');
+  }
+
   /** Whether the same request may succeed later without anyone changing it. */
   get isTemporary(): boolean {
     return this.code === 'rate_limited' || REFUSAL_STATUS[this.code] >= 500;

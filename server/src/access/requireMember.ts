@@ -11,7 +11,7 @@ export function requireMember({ db }: ServerParts): MiddlewareHandler<RouteEnv> 
   return async (c, next) => {
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
     const session = token && (await findSession(db, token));
-    if (!session) throw new Refusal('signed_out', 'Please sign in again.');
+    if (!session) throw Refusal.signedOut();
     if (session.member.suspended && !isOpenToSuspended(c.req.method, c.req.path)) {
       assertNotSuspended(session.member);
     }

@@ -7,6 +7,9 @@ import { bodyLimit } from 'hono/body-limit';
 import { object } from 'yup';
 import type { AnyObjectSchema, InferType } from 'yup';
 
+import { cursorSchema, readCursor } from '../db/paging';
+import type { Place } from '../db/paging';
+
 const idSchema = object({ id: uuid() });
 
 const JSON_TOO_LARGE = `That request is over the limit of ${MOST_JSON_BYTES / 1024} KB.`;
@@ -53,6 +56,11 @@ export async function readForm(c: Context): Promise<Record<string, string | unde
 export function readQuery<S extends AnyObjectSchema>(c: Context, schema: S): Partial<InferType<S>> {
   const parameters = Object.entries(c.req.query()).filter(([, value]) => value !== '');
   return parameters.length === 0 ? {} : parseInput(schema, Object.fromEntries(parameters));
+}
+
+/** For a list whose only query parameter is `cursor`. Undefined for the first page. */
+export function readCursorQuery(c: Context): Place | undefined {
+  return readCursor(readQuery(c, cursorSchema).cursor);
 }
 
 /** An id from the path. One that can't exist is not found, like any other. */

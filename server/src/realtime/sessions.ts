@@ -51,7 +51,7 @@ export function guardSessions(io: SocketServer, { db, events, log }: ServerParts
     try {
       const session = typeof token === 'string' && (await findSession(db, token));
       if (!session) {
-        const refusal = new Refusal('signed_out', 'Please sign in again.');
+        const refusal = Refusal.signedOut();
         return next(Object.assign(refusal, { data: refusal.toJSON() }));
       }
       socket.data = { memberId: session.member.id, tokenHash: session.tokenHash };

@@ -1,8 +1,9 @@
 import { CODE_MINUTES } from '@sunpatch/rules/accounts/signIn';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
+import { computeHmac } from '../../computeHmac';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/connect';
 import type { ServerParts } from '../../parts';
@@ -30,10 +31,6 @@ const PURPOSES = {
 /** A code does only what its email said that it would. */
 type Purpose = keyof typeof PURPOSES;
 
-function keyedHash({ settings }: ServerParts, text: string): string {
-  return createHmac('sha256', settings.AUTH_SECRET).update(text).digest('hex');
-}
-
 function wrongCode(message: string): Refusal {
   return new Refusal('wrong_code', message, { fields: { code: message } });
 }
@@ -45,9 +42,9 @@ export async function sendCode(
   purpose: Purpose = 'signIn',
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const emailHash = keyedHash(parts, email);
+  const emailHash = computeHmac(parts.settings, email);
   const useIds = await parts.db.transaction(async (tx) => [
-    await spendAllowance(tx, PER_CLIENT, keyedHash(parts, client)),
+    await spendAllowance(tx, PER_CLIENT, computeHmac(parts.settings, client)),
     await spendAllowance(tx, DAILY, emailHash),
     await spendAllowance(tx, HOURLY, emailHash),
   ]);
@@ -66,7 +63,7 @@ export async function sendCode(
 
   // Stored only once sent: otherwise each refunded request would allow five more guesses.
   const codeRow = {
-    codeHash: keyedHash(parts, `${purpose} ${email} ${code}`),
+    codeHash: computeHmac(parts.settings, `${purpose} ${email} ${code}`),
     tries: 0,
     expiresAt: sql`now() + make_interval(mins => ${CODE_MINUTES})`,
   };
@@ -83,7 +80,7 @@ export async function redeemCode(
   code: string,
   purpose: Purpose = 'signIn',
 ): Promise<void> {
-  const ofAddress = eq(emailedCodes.emailHash, keyedHash(parts, email));
+  const ofAddress = eq(emailedCodes.emailHash, computeHmac(parts.settings, email));
   const tried = await parts.db
     .update(emailedCodes)
     .set({ tries: sql`${emailedCodes.tries} + 1` })
@@ -93,14 +90,17 @@ export async function redeemCode(
   const used = await parts.db
     .delete(emailedCodes)
     .where(
-      and(ofAddress, eq(emailedCodes.codeHash, keyedHash(parts, `${purpose} ${email} ${code}`))),
+      and(
+        ofAddress,
+        eq(emailedCodes.codeHash, computeHmac(parts.settings, `${purpose} ${email} ${code}`)),
+      ),
     );
   if (used.rowCount === 0)
     throw wrongCode('That code doesn’t match. Please check the newest email.');
 }
 
 export async function forgetAddress(parts: ServerParts, tx: Queries, email: string): Promise<void> {
-  const emailHash = keyedHash(parts, email);
+  const emailHash = computeHmac(parts.settings, email);
   await tx.delete(emailedCodes).where(eq(emailedCodes.emailHash, emailHash));
   await tx.delete(allowanceUses).where(eq(allowanceUses.subject, emailHash));
 }

@@ -27,7 +27,7 @@ async function chooseId(tx: Queries, previous?: Previous): Promise<string> {
 /** Throws `signed_out` if the account was deleted after the token was checked. */
 export async function readOwnProfile(db: Queries, memberId: string): Promise<Profile> {
   const [profile] = await db.select().from(profiles).where(eq(profiles.id, memberId));
-  if (!profile) throw new Refusal('signed_out', 'Please sign in again.');
+  if (!profile) throw Refusal.signedOut();
   return profile;
 }
 

@@ -8,9 +8,10 @@ import {
 import type { NewInvite, OpenInvite } from '@sunpatch/rules/circle/invites';
 import { Refusal } from '@sunpatch/rules/refusals';
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { requirePet } from '../../access/streams';
+import { computeHmac } from '../../computeHmac';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/connect';
 import type { ServerParts } from '../../parts';
@@ -22,7 +23,7 @@ import { invites } from './tables';
 const SHOWN = { id: invites.id, createdAt: invites.createdAt, expiresAt: invites.expiresAt };
 
 export function hashInviteCode({ settings }: ServerParts, code: string): string {
-  return createHmac('sha256', settings.AUTH_SECRET).update(`invite ${code}`).digest('hex');
+  return computeHmac(settings, `invite ${code}`);
 }
 
 export function listOpenInvites(db: Queries, petId: string): Promise<OpenInvite[]> {
@@ -35,9 +36,7 @@ export function listOpenInvites(db: Queries, petId: string): Promise<OpenInvite[
 
 /** Derived with `AUTH_SECRET`, so that a retry returns the same code although only its hash is stored. */
 function deriveInviteCode({ settings }: ServerParts, petId: string, inviteId: string): string {
-  const digest = createHmac('sha256', settings.AUTH_SECRET)
-    .update(`invite-code ${petId} ${inviteId}`)
-    .digest();
+  const digest = Buffer.from(computeHmac(settings, `invite-code ${petId} ${inviteId}`), 'hex');
   return [...digest.subarray(0, INVITE_LENGTH)]
     .map((byte) => INVITE_ALPHABET[byte % INVITE_ALPHABET.length])
     .join('');

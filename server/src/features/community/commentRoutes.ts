@@ -8,10 +8,10 @@ import { randomUUID } from 'node:crypto';
 import { assertAuthor, visibleTo } from '../../access/posts';
 import { byline } from '../../access/publicProfiles';
 import type { Queries } from '../../db/connect';
-import { beyond, cursorSchema, PAGE_SIZE, readCursor, toPage } from '../../db/paging';
+import { beyond, PAGE_SIZE, toPage } from '../../db/paging';
 import { isRetry } from '../../db/retries';
 import type { Routes } from '../../http/context';
-import { readBody, readId, readQuery } from '../../http/input';
+import { readBody, readCursorQuery, readId } from '../../http/input';
 import type { ServerParts } from '../../parts';
 import { profiles } from '../accounts/tables';
 import { spendAllowance } from '../allowances/spend';
@@ -56,7 +56,7 @@ async function readComment(
 export function commentRoutes(app: Routes, { db }: ServerParts): void {
   app.get('/posts/:id/comments', async (c) => {
     const [viewer, postId] = [c.get('member').id, readId(c)];
-    const place = readCursor(readQuery(c, cursorSchema).cursor);
+    const place = readCursorQuery(c);
     await readPost(db, viewer, postId);
     const later = beyond('oldestFirst', { at: comments.createdAt, id: comments.id }, place);
     const rows = await listComments(db, viewer, postId, later);

@@ -2,9 +2,8 @@ import { newConversationSchema } from '@sunpatch/rules/messages/conversation';
 import type { Conversation } from '@sunpatch/rules/messages/conversation';
 import { object, string } from 'yup';
 
-import { cursorSchema, readCursor } from '../../db/paging';
 import type { RouteContext } from '../../http/context';
-import { readBody, readId, readQuery } from '../../http/input';
+import { readBody, readCursorQuery, readId, readQuery } from '../../http/input';
 import type { Feature } from '../feature';
 import { countUnread, listConversations, requireConversation } from './conversations';
 import { listMessages, markRead } from './history';
@@ -23,7 +22,7 @@ export const messagesFeature: Feature = {
       requireConversation(db, c.get('member').id, id);
 
     app.get('/conversations', async (c) => {
-      const after = readCursor(readQuery(c, cursorSchema).cursor);
+      const after = readCursorQuery(c);
       return c.json(await listConversations(db, c.get('member').id, after));
     });
 

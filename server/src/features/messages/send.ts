@@ -86,7 +86,7 @@ export async function storeMessage(
 ): Promise<Sent> {
   const { conversationId, id = null } = outgoing;
   const [standing] = await senderStanding(db).execute({ tokenHash, conversationId, id });
-  if (!standing) throw new Refusal('signed_out', 'Please sign in again.');
+  if (!standing) throw Refusal.signedOut();
   if (!standing.conversationId) throw Refusal.notFound('that conversation');
 
   const { sender, recipient, stored } = standing;

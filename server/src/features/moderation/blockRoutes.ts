@@ -2,9 +2,9 @@ import { Refusal } from '@sunpatch/rules/refusals';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { publicProfile } from '../../access/publicProfiles';
-import { beyond, cursorSchema, PAGE_SIZE, readCursor, toPage } from '../../db/paging';
+import { beyond, PAGE_SIZE, toPage } from '../../db/paging';
 import type { Routes } from '../../http/context';
-import { readId, readQuery } from '../../http/input';
+import { readCursorQuery, readId } from '../../http/input';
 import type { ServerParts } from '../../parts';
 import { profiles } from '../accounts/tables';
 import { blocks } from './tables';
@@ -17,7 +17,7 @@ export function blockRoutes(app: Routes, { db, events }: ServerParts): void {
   }
 
   app.get('/blocks', async (c) => {
-    const place = readCursor(readQuery(c, cursorSchema).cursor);
+    const place = readCursorQuery(c);
     const { id, displayName, isExpert } = publicProfile();
     const rows = await db
       .select({ id, displayName, isExpert, blockedAt: blocks.createdAt })

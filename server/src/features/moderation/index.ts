@@ -5,10 +5,8 @@ import { newReportSchema } from '@sunpatch/rules/moderation/reports';
 import { object } from 'yup';
 
 import { assertModerator } from '../../access/moderators';
-import { cursorSchema, readCursor } from '../../db/paging';
-import type { Place } from '../../db/paging';
 import type { RouteContext } from '../../http/context';
-import { readBody, readId, readQuery } from '../../http/input';
+import { readBody, readCursorQuery, readId, readQuery } from '../../http/input';
 import type { Feature } from '../feature';
 import { takeAction, undoAction } from './actions';
 import { blockRoutes } from './blockRoutes';
@@ -24,10 +22,6 @@ function moderatorId(c: RouteContext): string {
   return c.get('member').id;
 }
 
-function placeAsked(c: RouteContext): Place | undefined {
-  return readCursor(readQuery(c, cursorSchema).cursor);
-}
-
 export const moderationFeature: Feature = {
   routes(app, parts) {
     const { db } = parts;
@@ -38,7 +32,7 @@ export const moderationFeature: Feature = {
     );
 
     app.get('/moderation/reports', async (c) =>
-      c.json(await listReportGroups(db, moderatorId(c), placeAsked(c))),
+      c.json(await listReportGroups(db, moderatorId(c), readCursorQuery(c))),
     );
 
     app.post('/moderation/reports/:id/:action', async (c) =>
@@ -53,7 +47,7 @@ export const moderationFeature: Feature = {
     );
 
     app.get('/moderation/actions', async (c) =>
-      c.json(await listActions(db, moderatorId(c), placeAsked(c))),
+      c.json(await listActions(db, moderatorId(c), readCursorQuery(c))),
     );
 
     app.post('/moderation/actions/:id/undo', async (c) =>

@@ -17,7 +17,7 @@ export async function saveDevice(
       .from(sessions)
       .where(eq(sessions.tokenHash, device.sessionHash))
       .for('update');
-    if (!session) throw new Refusal('signed_out', 'Please sign in again.');
+    if (!session) throw Refusal.signedOut();
 
     await tx.delete(deviceTokens).where(eq(deviceTokens.sessionHash, device.sessionHash));
     await tx

@@ -18,7 +18,7 @@ export const syncFeature: Feature = {
         await readBody(c, pullRequestSchema),
       );
       // Every member has a stream, so none means that the account went during this request.
-      if (!page) throw new Refusal('signed_out', 'Please sign in again.');
+      if (!page) throw Refusal.signedOut();
       return c.json<object>(page);
     });
 

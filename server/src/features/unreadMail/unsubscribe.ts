@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import { html } from 'hono/html';
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
+import { computeHmac } from '../../computeHmac';
 import type { Routes } from '../../http/context';
 import type { ServerParts } from '../../parts';
 import { publicUrl } from '../../settings';
@@ -28,17 +29,17 @@ const PAGES = {
   },
 } satisfies Record<string, WebPage>;
 
-function sign({ AUTH_SECRET }: Settings, memberId: string): string {
-  return createHmac('sha256', AUTH_SECRET).update(`unsubscribe:${memberId}`).digest('hex');
+function signMemberId(settings: Settings, memberId: string): string {
+  return computeHmac(settings, `unsubscribe:${memberId}`);
 }
 
 function isSigned(settings: Settings, memberId: string, signature: string): boolean {
-  const [given, right] = [Buffer.from(signature), Buffer.from(sign(settings, memberId))];
+  const [given, right] = [Buffer.from(signature), Buffer.from(signMemberId(settings, memberId))];
   return given.length === right.length && timingSafeEqual(given, right);
 }
 
 export function unsubscribeUrl(settings: Settings, memberId: string): string {
-  return publicUrl(settings, `/unsubscribe/${memberId}.${sign(settings, memberId)}`);
+  return publicUrl(settings, `/unsubscribe/${memberId}.${signMemberId(settings, memberId)}`);
 }
 
 async function turnEmailsOff(parts: ServerParts, memberId: string): Promise<void> {
