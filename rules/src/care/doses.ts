@@ -36,7 +36,7 @@ const SMALL_HOURS_END = '05:00';
 export const compareEntries = (a: { at: string; id: string }, b: typeof a): number =>
   compareText(a.at, b.at) || compareText(a.id, b.id);
 
-export function slotKey(medicineId: string, day: Day, time: string): string {
+function slotKey(medicineId: string, day: Day, time: string): string {
   return `${day}T${time}/${medicineId}`;
 }
 
@@ -106,7 +106,7 @@ export function doseInstant(
 }
 
 /** If anyone gave the dose, it was given, whatever else was recorded. */
-export function outcomeOf({ records }: DoseSlot): DoseOutcome | undefined {
+function outcomeOf({ records }: DoseSlot): DoseOutcome | undefined {
   return records.some(({ outcome }) => outcome === 'given') ? 'given' : records.at(-1)?.outcome;
 }
 

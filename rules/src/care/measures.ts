@@ -9,7 +9,7 @@ export type MeasurePoint = { day: Day; value: number };
 const KG_PER_LB = 0.45359237;
 
 /** To about the precision that a home scale has. */
-export function weightIn(wanted: WeightUnit, weight: { value: number; unit: WeightUnit }): number {
+function weightIn(wanted: WeightUnit, weight: { value: number; unit: WeightUnit }): number {
   if (weight.unit === wanted) return weight.value;
   const value = wanted === 'kg' ? weight.value * KG_PER_LB : weight.value / KG_PER_LB;
   return Number(value.toPrecision(value < 100 ? 3 : 4));

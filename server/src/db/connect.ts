@@ -15,7 +15,7 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const NAMING = { casing: 'snake_case' } as const;
 
-export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: 5_000, keepAlive: true, ...config });
   const note = (fault: Error): void => log.warn({ fault }, 'database connection lost');
   // The pool hears only idle clients. One that drops while in use would end the process.

@@ -15,7 +15,7 @@ const idSchema = object({ id: uuid() });
 const JSON_TOO_LARGE = `That request is over the limit of ${MOST_JSON_BYTES / 1024} KB.`;
 
 /** Refuses a body of more than `maxSize` bytes. Call it before reading the body. */
-export async function limitBody(c: Context, maxSize: number, message: string): Promise<void> {
+async function limitBody(c: Context, maxSize: number, message: string): Promise<void> {
   // The limiter reads through a web stream, a cost that a body of a declared size is spared.
   const declared = c.req.header('content-length');
   if (Number(declared) > maxSize) throw new Refusal('too_large', message);

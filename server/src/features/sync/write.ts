@@ -20,7 +20,7 @@ import type { WriteAttempt } from './storedKind';
 /** A write whose key and content have passed their schemas. */
 export type MemberWrite = Write & { memberId: string; kind: KindName; key: Fields };
 
-export function assertStampHasCome(updatedAt: string): void {
+function assertStampHasCome(updatedAt: string): void {
   if (Date.parse(updatedAt) <= Date.now() + MOST_STAMP_LEAD_MS) return;
   throw new Refusal(
     'clock_ahead',
