@@ -35,6 +35,16 @@ async function addTributeCover(member) {
 }
 
 describe('the photo sweep', () => {
+  test('continues past its first batch', async () => {
+    await backend.sql(
+      `insert into media (key, uploader_id, state, bytes, kept_until)
+       select gen_random_uuid(), $1, 'uploaded', 1, now() from generate_series(1, 1001)`,
+      [carer.id],
+    );
+    await runSweepAfter(backend, '1 minute');
+    expect(await backend.sql('select from media where uploader_id = $1', [carer.id])).toEqual([]);
+  });
+
   test('deletes the files of a deleted memory', async () => {
     const { path, photoKey } = await addPhotoMemory(owner, pet);
     await owner.delete(`${path}?updatedAt=${stamp()}`);

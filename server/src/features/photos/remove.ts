@@ -1,5 +1,5 @@
 import { PHOTO_SIZES } from '@sunpatch/rules/life/photos';
-import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
 import { photoIsInUse } from '../../access/photos';
@@ -16,6 +16,8 @@ const PHOTOS_AT_ONCE = 8;
 
 // More would keep the member waiting. Nobody can see the rest, and the next sweep takes them.
 const MOST_DURING_A_REQUEST = 200;
+// Keeps each statement far below the query timeout, however many photos are stored.
+const SWEEP_BATCH_SIZE = 1_000;
 
 async function release(tx: Queries, ...sources: SQLWrapper[]): Promise<string[]> {
   const released = await tx
@@ -52,15 +54,18 @@ export function releaseMemberPhotos(tx: Queries, memberId: string): Promise<stri
   return release(tx, own, ...keysOfPets(tx, eq(pets.ownerId, memberId)));
 }
 
-async function removeUnattached({ db, media: store }: ServerParts, among?: SQL): Promise<void> {
-  const leaving = await db
+async function removeUnattached(
+  { db, media: store }: ServerParts,
+  candidateKeys: string[],
+): Promise<void> {
+  const unusedRows = await db
     .update(media)
     .set({ state: 'leaving' })
-    .where(and(among, lte(media.keptUntil, NOW), not(photoIsInUse())))
+    .where(and(inArray(media.key, candidateKeys), lte(media.keptUntil, NOW), not(photoIsInUse())))
     .returning({ key: media.key });
 
-  while (leaving.length > 0) {
-    const keys = leaving.splice(-PHOTOS_AT_ONCE).map(({ key }) => key);
+  while (unusedRows.length > 0) {
+    const keys = unusedRows.splice(-PHOTOS_AT_ONCE).map(({ key }) => key);
     const paths = keys.flatMap((key) => PHOTO_SIZES.map((size) => photoPath(key, size)));
     await Promise.all(paths.map((path) => store.delete(path)));
     await db.delete(media).where(and(inArray(media.key, keys), eq(media.state, 'leaving')));
@@ -70,13 +75,26 @@ async function removeUnattached({ db, media: store }: ServerParts, among?: SQL):
 /** Removes the released photos that nothing holds any more. What fails is left to the sweep. */
 export async function removePhotos(parts: ServerParts, keys: string[]): Promise<void> {
   if (keys.length === 0) return;
-  await removeUnattached(parts, inArray(media.key, keys.slice(0, MOST_DURING_A_REQUEST))).catch(
-    (fault: unknown) => parts.log.warn({ fault }, 'photos left for the sweep'),
+  await removeUnattached(parts, keys.slice(0, MOST_DURING_A_REQUEST)).catch((fault: unknown) =>
+    parts.log.warn({ fault }, 'photos left for the sweep'),
   );
 }
 
 export const sweepPhotos: RecurringJob = {
   name: 'sweep-photos',
   cron: '7,37 * * * *',
-  run: (parts) => removeUnattached(parts),
+  async run(parts) {
+    let lastKey: string | undefined;
+    do {
+      const rows = await parts.db
+        .select({ key: media.key })
+        .from(media)
+        .where(lastKey ? gt(media.key, lastKey) : undefined)
+        .orderBy(media.key)
+        .limit(SWEEP_BATCH_SIZE);
+      const keys = rows.map(({ key }) => key);
+      await removeUnattached(parts, keys);
+      lastKey = keys[SWEEP_BATCH_SIZE - 1];
+    } while (lastKey);
+  },
 };
