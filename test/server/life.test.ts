@@ -22,6 +22,17 @@ async function expectInvalidPut(path, content, expectedField) {
   expectFieldError(await member.put(path, { ...content, updatedAt: stamp() }), expectedField);
 }
 
+test('a conflicting write is refused once a record has 100 other versions', async () => {
+  const path = `${petPath}/tribute`;
+  for (let index = 0; index <= 100; index += 1) {
+    await member.write(path, { body: `Draft ${index}`, baseRev: 0 });
+  }
+
+  const response = await member.put(path, { body: 'One more', baseRev: 0, updatedAt: stamp() });
+
+  expect(response.status).toBe(409);
+});
+
 describe('validation', () => {
   test.each([
     ['kind photo and no photoKey', { kind: 'photo' }, 'photoKey'],

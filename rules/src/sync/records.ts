@@ -24,6 +24,7 @@ export type RecordMarks = {
 export type SyncedRecord = Fields & RecordMarks;
 
 export const MOST_STAMP_LEAD_MS = 60_000;
+export const MAX_OTHER_VERSIONS = 100;
 
 export const revisionField = wholeNumber(0, 2 ** 31 - 1);
 
@@ -32,7 +33,7 @@ export const writeMarksSchema = object({
   updatedAt: instant(),
   baseRev: revisionField.notRequired(),
   writerId: uuid().optional(),
-  dismissVersions: list(revisionField, 100).optional(),
+  dismissVersions: list(revisionField, MAX_OTHER_VERSIONS).optional(),
   /** Honoured only when a pet's owner sends back a carer's record after a restore. */
   authorId: uuid().notRequired(),
 });

@@ -1,7 +1,7 @@
 import { Refusal } from '@sunpatch/rules/refusals';
 import { rulesOf, streamOf } from '@sunpatch/rules/sync/kinds';
 import type { KindName } from '@sunpatch/rules/sync/kinds';
-import { MOST_STAMP_LEAD_MS } from '@sunpatch/rules/sync/records';
+import { MAX_OTHER_VERSIONS, MOST_STAMP_LEAD_MS } from '@sunpatch/rules/sync/records';
 import type { Fields, SyncedRecord, Write } from '@sunpatch/rules/sync/records';
 import { resolveWrite } from '@sunpatch/rules/sync/resolve';
 import { randomUUID } from 'node:crypto';
@@ -116,6 +116,9 @@ export async function writeRecord(
 
     const { winner, otherVersions, changes } = resolveWrite(stored, write, rules.keptText);
     if (stored && !changes) return stored;
+    if (otherVersions.length > MAX_OTHER_VERSIONS) {
+      throw new Refusal('conflict', 'This has too many other versions. Please dismiss some first.');
+    }
     const fields = winner === 'write' ? await buildCheckedRow(db, write, standing) : stored;
     // In V8, an object literal that starts with a spread is several times slower to extend.
     const row = Object.assign({}, fields, rowKey, { otherVersions });
