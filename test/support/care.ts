@@ -84,5 +84,3 @@ export async function createCircleFixture(backend) {
   const fixture = await createMedicineFixture(backend);
   return { ...fixture, carer: await addCarer(backend, fixture.owner, fixture.pet) };
 }
-
-export { addCarer };

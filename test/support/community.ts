@@ -67,5 +67,3 @@ export const atOnce = (count, call) =>
 export function clearCommunity(backend) {
   return backend.sql('delete from moderator_actions; delete from reports; delete from posts');
 }
-
-export { createReport as report };
