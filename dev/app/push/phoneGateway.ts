@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 
 import { i18n } from '@/i18n';
 import type { LocalReminder, PushGateway, PushPermission } from '@/services/push/PushGateway';
@@ -55,7 +56,7 @@ function getLink({ request }: Notifications.Notification): string {
 }
 
 export function createPhoneGateway(): PushGateway {
-  let pendingReplacement: Promise<unknown> = Promise.resolve();
+  const runSerially = pLimit(1);
 
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -100,10 +101,7 @@ export function createPhoneGateway(): PushGateway {
 
     async scheduleLocal(reminders, { withdrawShown, withdrawPetIds = [] } = {}) {
       // Calls are serialized so that an older `reminders` list cannot overwrite a newer one.
-      pendingReplacement = Promise.allSettled([pendingReplacement]).then(() =>
-        replaceSchedule(reminders),
-      );
-      await pendingReplacement;
+      await runSerially(replaceSchedule, reminders);
       if (withdrawShown) await Notifications.dismissAllNotificationsAsync();
       for (const petId of withdrawPetIds) await dismissPetNotifications(petId);
     },
