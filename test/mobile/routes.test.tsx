@@ -41,7 +41,7 @@ const STACK_ROUTES = {
   CareCircle: getPetParams,
   CareHistory: getRememberedPetParams,
   ChecklistItem: ({ petId, checklistItemId }) => ({ petId, itemId: checklistItemId }),
-  Compose: getNoParams,
+  Compose: () => ({}),
   Conversation: ({ conversationId }) => ({ conversationId }),
   Credits: getNoParams,
   DeleteAccount: getNoParams,
