@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-import { WORKER_COUNT } from './test/support/workerCount';
+import { WORKER_COUNT } from './test/support/workerCount.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
