@@ -20,7 +20,7 @@ export function AssessmentScreen({ route }: StackProps<'Assessment'>): ReactNode
   if (!pet) return <PetGone />;
   if (!ready) return <Waiting />;
   if (pet.status === 'living')
-    return <AssessmentForm key={petId + day} pet={pet} day={day} entry={record} />;
+    return <AssessmentForm key={petId + day} pet={pet} day={day} initialEntry={record} />;
   return (
     <Page title={t('assessment.title', { name: pet.name })}>
       <Callout
