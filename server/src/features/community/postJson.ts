@@ -2,7 +2,6 @@ import type { Post } from '@sunpatch/rules/community/posts';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
-import { hasBlocked } from '../../access/blocks';
 import type { MemberRef } from '../../access/blocks';
 import { PET_IS_LINKED } from '../../access/posts';
 import { byline } from '../../access/publicProfiles';
@@ -15,11 +14,15 @@ function ofLinkedPet(value: SQLWrapper): SQL {
   return sql`case when ${posts.petId} is not null then (select ${value} from ${pets} where ${PET_IS_LINKED}) end`;
 }
 
-/** The uncorrelated `exists` runs once per statement, so a `viewer` with no blocks reads no comments. */
+/**
+ * `blockedIds` is uncorrelated and sits in a `filter`, so PostgreSQL hashes it once per statement
+ * instead of joining it for each post. A `viewer` with no blocks reads no comments.
+ */
 function countBlockedComments(viewer: MemberRef): SQL {
-  return sql`case when exists (select 1 from ${blocks} where ${blocks.blockerId} = ${viewer})
-    then (select count(*) from ${comments} where ${comments.postId} = ${posts.id}
-      and not ${comments.hidden} and ${hasBlocked(viewer, comments.authorId)})
+  const blockedIds = sql`(select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewer})`;
+  return sql`case when exists ${blockedIds}
+    then (select count(*) filter (where ${comments.authorId} in ${blockedIds})
+      from ${comments} where ${comments.postId} = ${posts.id} and not ${comments.hidden})
     else 0 end`;
 }
 
